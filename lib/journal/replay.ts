@@ -1,0 +1,77 @@
+import { scheduleReview } from '../scheduling/scheduler';
+import { addReviewToActivity, NO_ACTIVITY, subtractActivity } from './dailyActivity';
+import { isJournalEvent, isReviewLog, type JournalEntry, type ReviewLog } from './entries';
+import { foldEvents } from './foldEvents';
+import { compareLogs } from './ordering';
+import { EMPTY_PROGRESS, getDailyActivity, type Progress } from './progress';
+
+/** Derives progress from a whole journal, given in any order. */
+export function replayJournal(entries: readonly JournalEntry[]): Progress {
+    return foldEntries(EMPTY_PROGRESS, entries);
+}
+
+/** Folds `entries` on top of `progress`. Valid only when `requiresRefold` is false for them. */
+export function foldEntries(progress: Progress, entries: readonly JournalEntry[]): Progress {
+    return foldLogs(foldEvents(progress, entries.filter(isJournalEvent)), entries.filter(isReviewLog));
+}
+
+/** True when `entries` change the past of a card: an undo, or a log that is not its card's latest. */
+export function requiresRefold(progress: Progress, entries: readonly JournalEntry[]): boolean {
+    return entries.some((entry) => (isReviewLog(entry) ? isOutOfOrder(progress, entry) : entry.type === 'undo'));
+}
+
+/** Folds any `entries` by replaying only the cards whose past they change. `history` is what `progress` covers. */
+export function refoldEntries(
+    progress: Progress,
+    history: readonly JournalEntry[],
+    entries: readonly JournalEntry[],
+): Progress {
+    const newLogs = entries.filter(isReviewLog);
+    const affectedCardIds = new Set(newLogs.filter((log) => isOutOfOrder(progress, log)).map((log) => log.cardId));
+    const { undoneLogIds } = foldEvents(EMPTY_PROGRESS, entries.filter(isJournalEvent));
+    const pastLogs = history.filter(isReviewLog);
+    for (const log of pastLogs) {
+        if (undoneLogIds.has(log.id)) {
+            affectedCardIds.add(log.cardId);
+        }
+    }
+    const affectedLogs = pastLogs.filter((log) => affectedCardIds.has(log.cardId));
+    return foldEntries(subtractCards(progress, affectedLogs), [...affectedLogs, ...entries]);
+}
+
+function isOutOfOrder(progress: Progress, log: ReviewLog): boolean {
+    const cardState = progress.cardStates.get(log.cardId);
+    return cardState !== undefined && log.reviewedAt <= cardState.lastReview;
+}
+
+function foldLogs(progress: Progress, logs: readonly ReviewLog[]): Progress {
+    const cardStates = new Map(progress.cardStates);
+    const activityByDay = new Map(progress.activityByDay);
+    for (const log of logs.filter(({ id }) => !progress.undoneLogIds.has(id)).sort(compareLogs)) {
+        const previous = cardStates.get(log.cardId);
+        const next = scheduleReview(previous, log);
+        const day = next.lastStudyDay;
+        cardStates.set(log.cardId, next);
+        activityByDay.set(day, addReviewToActivity(activityByDay.get(day) ?? NO_ACTIVITY, log, day, previous));
+    }
+    return { ...progress, cardStates, activityByDay };
+}
+
+/** Removes the effect of `logs`, which must be the complete history of their cards. */
+function subtractCards(progress: Progress, logs: readonly ReviewLog[]): Progress {
+    const share = foldLogs({ ...EMPTY_PROGRESS, undoneLogIds: progress.undoneLogIds }, logs);
+    const cardStates = new Map(progress.cardStates);
+    const activityByDay = new Map(progress.activityByDay);
+    for (const cardId of share.cardStates.keys()) {
+        cardStates.delete(cardId);
+    }
+    for (const [day, activity] of share.activityByDay) {
+        const remainder = subtractActivity(getDailyActivity(progress, day), activity);
+        if (remainder.reviews === 0) {
+            activityByDay.delete(day);
+        } else {
+            activityByDay.set(day, remainder);
+        }
+    }
+    return { ...progress, cardStates, activityByDay };
+}

@@ -1,0 +1,16 @@
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Runs tasks one at a time, in order. A rejected task does not stop later ones. */
+export function createTaskQueue(): EnqueueTask {
+    let tail: Promise<unknown> = Promise.resolve();
+    return (task) => {
+        const result = tail.then(task);
+        tail = result.catch(() => undefined);
+        return result;
+    };
+}
+
+/** Lets input and rendering run between slices of long work. Phones have no workers. */
+export function yieldToEventLoop(): Promise<void> {
+    return new Promise((resolve) => setTimeout(resolve, 0));
+}

@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { recordReview } from '../../lib/journal/actions';
+import { openUserStore } from '../../lib/journal/userStore';
+import { createMemoryStorage } from './memoryStorage';
+import { createTestClock } from './testClock';
+
+export async function openTestStore({ storage = createMemoryStorage(), clock = createTestClock() } = {}) {
+    const store = await openUserStore({ storage, clock, createId: randomUUID });
+    return { store, storage, clock };
+}
+
+/** Resolves when every queued write, the snapshot included, has finished. */
+export async function flushWrites(store) {
+    await store.runWrite(async () => {});
+}
+
+export function gradeCard(store, cardId, grade) {
+    return recordReview(store, { cardId, grade, mode: 'flash', durationMs: 5000 });
+}
