@@ -11,14 +11,12 @@ export interface Answer {
     grade: Grade;
     mode: ReviewMode;
     durationMs: number;
-    /** Defaults to the current time. A flashcard passes the time of its interval preview. */
-    answeredAt?: number;
 }
 
 /** The scheduler's input for a grade. It is always later than the card's last review, even if the clock went back. */
-export function createReviewInput(store: UserStore, cardId: string, grade: Grade, answeredAt: number): ReviewInput {
+export function createReviewInput(store: UserStore, cardId: string, grade: Grade): ReviewInput {
     const lastReview = store.getProgress().cardStates.get(cardId)?.lastReview ?? 0;
-    const reviewedAt = Math.max(answeredAt, lastReview + 1);
+    const reviewedAt = Math.max(store.clock.now(), lastReview + 1);
     return {
         cardId,
         grade,
@@ -31,7 +29,7 @@ export function createReviewInput(store: UserStore, cardId: string, grade: Grade
 /** Resolves only when the log is saved. */
 export function recordReview(store: UserStore, answer: Answer): Promise<ReviewLog> {
     return store.runWrite(async (writer) => {
-        const input = createReviewInput(store, answer.cardId, answer.grade, answer.answeredAt ?? store.clock.now());
+        const input = createReviewInput(store, answer.cardId, answer.grade);
         const previous = store.getProgress().cardStates.get(answer.cardId);
         const next = scheduleReview(previous, input);
         const log: ReviewLog = {
