@@ -1,0 +1,685 @@
+# The topics of each objective, in syllabus order. The terms are from CompTIA's Security+ SY0-701 exam
+# objectives, version 7.0. CompTIA and Security+ are trademarks of CompTIA, Inc.
+"1.1":
+  - Categories > Technical
+  - Categories > Managerial
+  - Categories > Operational
+  - Categories > Physical
+  - Control types > Preventive
+  - Control types > Deterrent
+  - Control types > Detective
+  - Control types > Corrective
+  - Control types > Compensating
+  - Control types > Directive
+"1.2":
+  - Confidentiality, Integrity, and Availability (CIA)
+  - Non-repudiation
+  - Authentication, Authorization, and Accounting (AAA) > Authenticating people
+  - Authentication, Authorization, and Accounting (AAA) > Authenticating systems
+  - Authentication, Authorization, and Accounting (AAA) > Authorization models
+  - Gap analysis
+  - Zero Trust > Control Plane > Adaptive identity
+  - Zero Trust > Control Plane > Threat scope reduction
+  - Zero Trust > Control Plane > Policy-driven access control
+  - Zero Trust > Control Plane > Policy Administrator
+  - Zero Trust > Control Plane > Policy Engine
+  - Zero Trust > Data Plane > Implicit trust zones
+  - Zero Trust > Data Plane > Subject/System
+  - Zero Trust > Data Plane > Policy Enforcement Point
+  - Physical security > Bollards
+  - Physical security > Access control vestibule
+  - Physical security > Fencing
+  - Physical security > Video surveillance
+  - Physical security > Security guard
+  - Physical security > Access badge
+  - Physical security > Lighting
+  - Physical security > Sensors > Infrared
+  - Physical security > Sensors > Pressure
+  - Physical security > Sensors > Microwave
+  - Physical security > Sensors > Ultrasonic
+  - Deception and disruption technology > Honeypot
+  - Deception and disruption technology > Honeynet
+  - Deception and disruption technology > Honeyfile
+  - Deception and disruption technology > Honeytoken
+"1.3":
+  - Business processes impacting security operation > Approval process
+  - Business processes impacting security operation > Ownership
+  - Business processes impacting security operation > Stakeholders
+  - Business processes impacting security operation > Impact analysis
+  - Business processes impacting security operation > Test results
+  - Business processes impacting security operation > Backout plan
+  - Business processes impacting security operation > Maintenance window
+  - Business processes impacting security operation > Standard operating procedure
+  - Technical implications > Allow lists/deny lists
+  - Technical implications > Restricted activities
+  - Technical implications > Downtime
+  - Technical implications > Service restart
+  - Technical implications > Application restart
+  - Technical implications > Legacy applications
+  - Technical implications > Dependencies
+  - Documentation > Updating diagrams
+  - Documentation > Updating policies/procedures
+  - Version control
+"1.4":
+  - Public key infrastructure (PKI) > Public key
+  - Public key infrastructure (PKI) > Private key
+  - Public key infrastructure (PKI) > Key escrow
+  - Encryption > Level > Full-disk
+  - Encryption > Level > Partition
+  - Encryption > Level > File
+  - Encryption > Level > Volume
+  - Encryption > Level > Database
+  - Encryption > Level > Record
+  - Encryption > Transport/communication
+  - Encryption > Asymmetric
+  - Encryption > Symmetric
+  - Encryption > Key exchange
+  - Encryption > Algorithms
+  - Encryption > Key length
+  - Tools > Trusted Platform Module (TPM)
+  - Tools > Hardware security module (HSM)
+  - Tools > Key management system
+  - Tools > Secure enclave
+  - Obfuscation > Steganography
+  - Obfuscation > Tokenization
+  - Obfuscation > Data masking
+  - Hashing
+  - Salting
+  - Digital signatures
+  - Key stretching
+  - Blockchain
+  - Open public ledger
+  - Certificates > Certificate authorities
+  - Certificates > Certificate revocation lists (CRLs)
+  - Certificates > Online Certificate Status Protocol (OCSP)
+  - Certificates > Self-signed
+  - Certificates > Third-party
+  - Certificates > Root of trust
+  - Certificates > Certificate signing request (CSR) generation
+  - Certificates > Wildcard
+"2.1":
+  - Threat actors > Nation-state
+  - Threat actors > Unskilled attacker
+  - Threat actors > Hacktivist
+  - Threat actors > Insider threat
+  - Threat actors > Organized crime
+  - Threat actors > Shadow IT
+  - Attributes of actors > Internal/external
+  - Attributes of actors > Resources/funding
+  - Attributes of actors > Level of sophistication/capability
+  - Motivations > Data exfiltration
+  - Motivations > Espionage
+  - Motivations > Service disruption
+  - Motivations > Blackmail
+  - Motivations > Financial gain
+  - Motivations > Philosophical/political beliefs
+  - Motivations > Ethical
+  - Motivations > Revenge
+  - Motivations > Disruption/chaos
+  - Motivations > War
+"2.2":
+  - Message-based > Email
+  - Message-based > Short Message Service (SMS)
+  - Message-based > Instant messaging (IM)
+  - Image-based
+  - File-based
+  - Voice call
+  - Removable device
+  - Vulnerable software > Client-based vs. agentless
+  - Unsupported systems and applications
+  - Unsecure networks > Wireless
+  - Unsecure networks > Wired
+  - Unsecure networks > Bluetooth
+  - Open service ports
+  - Default credentials
+  - Supply chain > Managed service providers (MSPs)
+  - Supply chain > Vendors
+  - Supply chain > Suppliers
+  - Human vectors/social engineering > Phishing
+  - Human vectors/social engineering > Vishing
+  - Human vectors/social engineering > Smishing
+  - Human vectors/social engineering > Misinformation/disinformation
+  - Human vectors/social engineering > Impersonation
+  - Human vectors/social engineering > Business email compromise
+  - Human vectors/social engineering > Pretexting
+  - Human vectors/social engineering > Watering hole
+  - Human vectors/social engineering > Brand impersonation
+  - Human vectors/social engineering > Typosquatting
+"2.3":
+  - Application > Memory injection
+  - Application > Buffer overflow
+  - Application > Race conditions > Time-of-check (TOC)
+  - Application > Race conditions > Time-of-use (TOU)
+  - Application > Malicious update
+  - Operating system (OS)-based
+  - Web-based > Structured Query Language injection (SQLi)
+  - Web-based > Cross-site scripting (XSS)
+  - Hardware > Firmware
+  - Hardware > End-of-life
+  - Hardware > Legacy
+  - Virtualization > Virtual machine (VM) escape
+  - Virtualization > Resource reuse
+  - Cloud-specific
+  - Supply chain > Service provider
+  - Supply chain > Hardware provider
+  - Supply chain > Software provider
+  - Cryptographic
+  - Misconfiguration
+  - Mobile device > Side loading
+  - Mobile device > Jailbreaking
+  - Zero-day
+"2.4":
+  - Malware attacks > Ransomware
+  - Malware attacks > Trojan
+  - Malware attacks > Worm
+  - Malware attacks > Spyware
+  - Malware attacks > Bloatware
+  - Malware attacks > Virus
+  - Malware attacks > Keylogger
+  - Malware attacks > Logic bomb
+  - Malware attacks > Rootkit
+  - Physical attacks > Brute force
+  - Physical attacks > Radio frequency identification (RFID) cloning
+  - Physical attacks > Environmental
+  - Network attacks > Distributed denial-of-service (DDoS) > Amplified
+  - Network attacks > Distributed denial-of-service (DDoS) > Reflected
+  - Network attacks > Domain Name System (DNS) attacks
+  - Network attacks > Wireless
+  - Network attacks > On-path
+  - Network attacks > Credential replay
+  - Network attacks > Malicious code
+  - Application attacks > Injection
+  - Application attacks > Buffer overflow
+  - Application attacks > Replay
+  - Application attacks > Privilege escalation
+  - Application attacks > Forgery
+  - Application attacks > Directory traversal
+  - Cryptographic attacks > Downgrade
+  - Cryptographic attacks > Collision
+  - Cryptographic attacks > Birthday
+  - Password attacks > Spraying
+  - Password attacks > Brute force
+  - Indicators > Account lockout
+  - Indicators > Concurrent session usage
+  - Indicators > Blocked content
+  - Indicators > Impossible travel
+  - Indicators > Resource consumption
+  - Indicators > Resource inaccessibility
+  - Indicators > Out-of-cycle logging
+  - Indicators > Published/documented
+  - Indicators > Missing logs
+"2.5":
+  - Segmentation
+  - Access control > Access control list (ACL)
+  - Access control > Permissions
+  - Application allow list
+  - Isolation
+  - Patching
+  - Encryption
+  - Monitoring
+  - Least privilege
+  - Configuration enforcement
+  - Decommissioning
+  - Hardening techniques > Encryption
+  - Hardening techniques > Installation of endpoint protection
+  - Hardening techniques > Host-based firewall
+  - Hardening techniques > Host-based intrusion prevention system (HIPS)
+  - Hardening techniques > Disabling ports/protocols
+  - Hardening techniques > Default password changes
+  - Hardening techniques > Removal of unnecessary software
+"3.1":
+  - Architecture and infrastructure concepts > Cloud > Responsibility matrix
+  - Architecture and infrastructure concepts > Cloud > Hybrid considerations
+  - Architecture and infrastructure concepts > Cloud > Third-party vendors
+  - Architecture and infrastructure concepts > Infrastructure as code (IaC)
+  - Architecture and infrastructure concepts > Serverless
+  - Architecture and infrastructure concepts > Microservices
+  - Architecture and infrastructure concepts > Network infrastructure > Physical isolation > Air-gapped
+  - Architecture and infrastructure concepts > Network infrastructure > Logical segmentation
+  - Architecture and infrastructure concepts > Network infrastructure > Software-defined networking (SDN)
+  - Architecture and infrastructure concepts > On-premises
+  - Architecture and infrastructure concepts > Centralized vs. decentralized
+  - Architecture and infrastructure concepts > Containerization
+  - Architecture and infrastructure concepts > Virtualization
+  - Architecture and infrastructure concepts > IoT
+  - Architecture and infrastructure concepts > Industrial control systems (ICS)/supervisory control and data acquisition (SCADA)
+  - Architecture and infrastructure concepts > Real-time operating system (RTOS)
+  - Architecture and infrastructure concepts > Embedded systems
+  - Architecture and infrastructure concepts > High availability
+  - Considerations > Availability
+  - Considerations > Resilience
+  - Considerations > Cost
+  - Considerations > Responsiveness
+  - Considerations > Scalability
+  - Considerations > Ease of deployment
+  - Considerations > Risk transference
+  - Considerations > Ease of recovery
+  - Considerations > Patch availability
+  - Considerations > Inability to patch
+  - Considerations > Power
+  - Considerations > Compute
+"3.2":
+  - Infrastructure considerations > Device placement
+  - Infrastructure considerations > Security zones
+  - Infrastructure considerations > Attack surface
+  - Infrastructure considerations > Connectivity
+  - Infrastructure considerations > Failure modes > Fail-open
+  - Infrastructure considerations > Failure modes > Fail-closed
+  - Infrastructure considerations > Device attribute > Active vs. passive
+  - Infrastructure considerations > Device attribute > Inline vs. tap/monitor
+  - Infrastructure considerations > Network appliances > Jump server
+  - Infrastructure considerations > Network appliances > Proxy server
+  - Infrastructure considerations > Network appliances > Intrusion prevention system (IPS)/intrusion detection system (IDS)
+  - Infrastructure considerations > Network appliances > Load balancer
+  - Infrastructure considerations > Network appliances > Sensors
+  - Infrastructure considerations > Port security > 802.1X
+  - Infrastructure considerations > Port security > Extensible Authentication Protocol (EAP)
+  - Infrastructure considerations > Firewall types > Web application firewall (WAF)
+  - Infrastructure considerations > Firewall types > Unified threat management (UTM)
+  - Infrastructure considerations > Firewall types > Next-generation firewall (NGFW)
+  - Infrastructure considerations > Firewall types > Layer 4/Layer 7
+  - Secure communication/access > Virtual private network (VPN)
+  - Secure communication/access > Remote access
+  - Secure communication/access > Tunneling > Transport Layer Security (TLS)
+  - Secure communication/access > Tunneling > Internet protocol security (IPSec)
+  - Secure communication/access > Software-defined wide area network (SD-WAN)
+  - Secure communication/access > Secure access service edge (SASE)
+  - Selection of effective controls
+"3.3":
+  - Data types > Regulated
+  - Data types > Trade secret
+  - Data types > Intellectual property
+  - Data types > Legal information
+  - Data types > Financial information
+  - Data types > Human- and non-human-readable
+  - Data classifications > Sensitive
+  - Data classifications > Confidential
+  - Data classifications > Public
+  - Data classifications > Restricted
+  - Data classifications > Private
+  - Data classifications > Critical
+  - General data considerations > Data states > Data at rest
+  - General data considerations > Data states > Data in transit
+  - General data considerations > Data states > Data in use
+  - General data considerations > Data sovereignty
+  - General data considerations > Geolocation
+  - Methods to secure data > Geographic restrictions
+  - Methods to secure data > Encryption
+  - Methods to secure data > Hashing
+  - Methods to secure data > Masking
+  - Methods to secure data > Tokenization
+  - Methods to secure data > Obfuscation
+  - Methods to secure data > Segmentation
+  - Methods to secure data > Permission restrictions
+"3.4":
+  - High availability > Load balancing vs. clustering
+  - Site considerations > Hot
+  - Site considerations > Cold
+  - Site considerations > Warm
+  - Site considerations > Geographic dispersion
+  - Platform diversity
+  - Multi-cloud systems
+  - Continuity of operations
+  - Capacity planning > People
+  - Capacity planning > Technology
+  - Capacity planning > Infrastructure
+  - Testing > Tabletop exercises
+  - Testing > Fail over
+  - Testing > Simulation
+  - Testing > Parallel processing
+  - Backups > Onsite/offsite
+  - Backups > Frequency
+  - Backups > Encryption
+  - Backups > Snapshots
+  - Backups > Recovery
+  - Backups > Replication
+  - Backups > Journaling
+  - Power > Generators
+  - Power > Uninterruptible power supply (UPS)
+"4.1":
+  - Secure baselines > Establish
+  - Secure baselines > Deploy
+  - Secure baselines > Maintain
+  - Hardening targets > Mobile devices
+  - Hardening targets > Workstations
+  - Hardening targets > Switches
+  - Hardening targets > Routers
+  - Hardening targets > Cloud infrastructure
+  - Hardening targets > Servers
+  - Hardening targets > ICS/SCADA
+  - Hardening targets > Embedded systems
+  - Hardening targets > RTOS
+  - Hardening targets > IoT devices
+  - Wireless devices > Installation considerations > Site surveys
+  - Wireless devices > Installation considerations > Heat maps
+  - Mobile solutions > Mobile device management (MDM)
+  - Mobile solutions > Deployment models > Bring your own device (BYOD)
+  - Mobile solutions > Deployment models > Corporate-owned, personally enabled (COPE)
+  - Mobile solutions > Deployment models > Choose your own device (CYOD)
+  - Mobile solutions > Connection methods > Cellular
+  - Mobile solutions > Connection methods > Wi-Fi
+  - Mobile solutions > Connection methods > Bluetooth
+  - Wireless security settings > Wi-Fi Protected Access 3 (WPA3)
+  - Wireless security settings > AAA/Remote Authentication Dial-In User Service (RADIUS)
+  - Wireless security settings > Cryptographic protocols
+  - Wireless security settings > Authentication protocols
+  - Application security > Input validation
+  - Application security > Secure cookies
+  - Application security > Static code analysis
+  - Application security > Code signing
+  - Sandboxing
+  - Monitoring
+"4.2":
+  - Acquisition/procurement process
+  - Assignment/accounting > Ownership
+  - Assignment/accounting > Classification
+  - Monitoring/asset tracking > Inventory
+  - Monitoring/asset tracking > Enumeration
+  - Disposal/decommissioning > Sanitization
+  - Disposal/decommissioning > Destruction
+  - Disposal/decommissioning > Certification
+  - Disposal/decommissioning > Data retention
+"4.3":
+  - Identification methods > Vulnerability scan
+  - Identification methods > Application security > Static analysis
+  - Identification methods > Application security > Dynamic analysis
+  - Identification methods > Application security > Package monitoring
+  - Identification methods > Threat feed > Open-source intelligence (OSINT)
+  - Identification methods > Threat feed > Proprietary/third-party
+  - Identification methods > Threat feed > Information-sharing organization
+  - Identification methods > Threat feed > Dark web
+  - Identification methods > Penetration testing
+  - Identification methods > Responsible disclosure program > Bug bounty program
+  - Identification methods > System/process audit
+  - Analysis > Confirmation > False positive
+  - Analysis > Confirmation > False negative
+  - Analysis > Prioritize
+  - Analysis > Common Vulnerability Scoring System (CVSS)
+  - Analysis > Common Vulnerability Enumeration (CVE)
+  - Analysis > Vulnerability classification
+  - Analysis > Exposure factor
+  - Analysis > Environmental variables
+  - Analysis > Industry/organizational impact
+  - Analysis > Risk tolerance
+  - Vulnerability response and remediation > Patching
+  - Vulnerability response and remediation > Insurance
+  - Vulnerability response and remediation > Segmentation
+  - Vulnerability response and remediation > Compensating controls
+  - Vulnerability response and remediation > Exceptions and exemptions
+  - Validation of remediation > Rescanning
+  - Validation of remediation > Audit
+  - Validation of remediation > Verification
+  - Reporting
+"4.4":
+  - Monitoring computing resources > Systems
+  - Monitoring computing resources > Applications
+  - Monitoring computing resources > Infrastructure
+  - Activities > Log aggregation
+  - Activities > Alerting
+  - Activities > Scanning
+  - Activities > Reporting
+  - Activities > Archiving
+  - Activities > Alert response and remediation/validation > Quarantine
+  - Activities > Alert response and remediation/validation > Alert tuning
+  - Tools > Security Content Automation Protocol (SCAP)
+  - Tools > Benchmarks
+  - Tools > Agents/agentless
+  - Tools > Security information and event management (SIEM)
+  - Tools > Antivirus
+  - Tools > Data loss prevention (DLP)
+  - Tools > Simple Network Management Protocol (SNMP) traps
+  - Tools > NetFlow
+  - Tools > Vulnerability scanners
+"4.5":
+  - Firewall > Rules
+  - Firewall > Access lists
+  - Firewall > Ports/protocols
+  - Firewall > Screened subnets
+  - IDS/IPS > Trends
+  - IDS/IPS > Signatures
+  - Web filter > Agent-based
+  - Web filter > Centralized proxy
+  - Web filter > Universal Resource Locator (URL) scanning
+  - Web filter > Content categorization
+  - Web filter > Block rules
+  - Web filter > Reputation
+  - Operating system security > Group Policy
+  - Operating system security > SELinux
+  - Implementation of secure protocols > Protocol selection
+  - Implementation of secure protocols > Port selection
+  - Implementation of secure protocols > Transport method
+  - DNS filtering
+  - Email security > Domain-based Message Authentication Reporting and Conformance (DMARC)
+  - Email security > DomainKeys Identified Mail (DKIM)
+  - Email security > Sender Policy Framework (SPF)
+  - Email security > Gateway
+  - File integrity monitoring
+  - DLP
+  - Network access control (NAC)
+  - Endpoint detection and response (EDR)/extended detection and response (XDR)
+  - User behavior analytics
+"4.6":
+  - Provisioning/de-provisioning user accounts
+  - Permission assignments and implications
+  - Identity proofing
+  - Federation
+  - Single sign-on (SSO) > Lightweight Directory Access Protocol (LDAP)
+  - Single sign-on (SSO) > Open authorization (OAuth)
+  - Single sign-on (SSO) > Security Assertions Markup Language (SAML)
+  - Interoperability
+  - Attestation
+  - Access controls > Mandatory
+  - Access controls > Discretionary
+  - Access controls > Role-based
+  - Access controls > Rule-based
+  - Access controls > Attribute-based
+  - Access controls > Time-of-day restrictions
+  - Access controls > Least privilege
+  - Multifactor authentication > Implementations > Biometrics
+  - Multifactor authentication > Implementations > Hard/soft authentication tokens
+  - Multifactor authentication > Implementations > Security keys
+  - Multifactor authentication > Factors > Something you know
+  - Multifactor authentication > Factors > Something you have
+  - Multifactor authentication > Factors > Something you are
+  - Multifactor authentication > Factors > Somewhere you are
+  - Password concepts > Password best practices > Length
+  - Password concepts > Password best practices > Complexity
+  - Password concepts > Password best practices > Reuse
+  - Password concepts > Password best practices > Expiration
+  - Password concepts > Password best practices > Age
+  - Password concepts > Password managers
+  - Password concepts > Passwordless
+  - Privileged access management tools > Just-in-time permissions
+  - Privileged access management tools > Password vaulting
+  - Privileged access management tools > Ephemeral credentials
+"4.7":
+  - Use cases of automation and scripting > User provisioning
+  - Use cases of automation and scripting > Resource provisioning
+  - Use cases of automation and scripting > Guard rails
+  - Use cases of automation and scripting > Security groups
+  - Use cases of automation and scripting > Ticket creation
+  - Use cases of automation and scripting > Escalation
+  - Use cases of automation and scripting > Enabling/disabling services and access
+  - Use cases of automation and scripting > Continuous integration and testing
+  - Use cases of automation and scripting > Integrations and Application programming interfaces (APIs)
+  - Benefits > Efficiency/time saving
+  - Benefits > Enforcing baselines
+  - Benefits > Standard infrastructure configurations
+  - Benefits > Scaling in a secure manner
+  - Benefits > Employee retention
+  - Benefits > Reaction time
+  - Benefits > Workforce multiplier
+  - Other considerations > Complexity
+  - Other considerations > Cost
+  - Other considerations > Single point of failure
+  - Other considerations > Technical debt
+  - Other considerations > Ongoing supportability
+"4.8":
+  - Process > Preparation
+  - Process > Detection
+  - Process > Analysis
+  - Process > Containment
+  - Process > Eradication
+  - Process > Recovery
+  - Process > Lessons learned
+  - Training
+  - Testing > Tabletop exercise
+  - Testing > Simulation
+  - Root cause analysis
+  - Threat hunting
+  - Digital forensics > Legal hold
+  - Digital forensics > Chain of custody
+  - Digital forensics > Acquisition
+  - Digital forensics > Reporting
+  - Digital forensics > Preservation
+  - Digital forensics > E-discovery
+"4.9":
+  - Log data > Firewall logs
+  - Log data > Application logs
+  - Log data > Endpoint logs
+  - Log data > OS-specific security logs
+  - Log data > IPS/IDS logs
+  - Log data > Network logs
+  - Log data > Metadata
+  - Data sources > Vulnerability scans
+  - Data sources > Automated reports
+  - Data sources > Dashboards
+  - Data sources > Packet captures
+"5.1":
+  - Guidelines
+  - Policies > Acceptable use policy (AUP)
+  - Policies > Information security policies
+  - Policies > Business continuity
+  - Policies > Disaster recovery
+  - Policies > Incident response
+  - Policies > Software development lifecycle (SDLC)
+  - Policies > Change management
+  - Standards > Password
+  - Standards > Access control
+  - Standards > Physical security
+  - Standards > Encryption
+  - Procedures > Change management
+  - Procedures > Onboarding/offboarding
+  - Procedures > Playbooks
+  - External considerations > Regulatory
+  - External considerations > Legal
+  - External considerations > Industry
+  - External considerations > Local/regional
+  - External considerations > National
+  - External considerations > Global
+  - Monitoring and revision
+  - Types of governance structures > Boards
+  - Types of governance structures > Committees
+  - Types of governance structures > Government entities
+  - Types of governance structures > Centralized/decentralized
+  - Roles and responsibilities for systems and data > Owners
+  - Roles and responsibilities for systems and data > Controllers
+  - Roles and responsibilities for systems and data > Processors
+  - Roles and responsibilities for systems and data > Custodians/stewards
+"5.2":
+  - Risk identification
+  - Risk assessment > Ad hoc
+  - Risk assessment > Recurring
+  - Risk assessment > One-time
+  - Risk assessment > Continuous
+  - Risk analysis > Qualitative
+  - Risk analysis > Quantitative
+  - Risk analysis > Single loss expectancy (SLE)
+  - Risk analysis > Annualized loss expectancy (ALE)
+  - Risk analysis > Annualized rate of occurrence (ARO)
+  - Risk analysis > Probability
+  - Risk analysis > Likelihood
+  - Risk analysis > Exposure factor
+  - Risk analysis > Impact
+  - Risk register > Key risk indicators
+  - Risk register > Risk owners
+  - Risk register > Risk threshold
+  - Risk tolerance
+  - Risk appetite > Expansionary
+  - Risk appetite > Conservative
+  - Risk appetite > Neutral
+  - Risk management strategies > Transfer
+  - Risk management strategies > Accept > Exemption
+  - Risk management strategies > Accept > Exception
+  - Risk management strategies > Avoid
+  - Risk management strategies > Mitigate
+  - Risk reporting
+  - Business impact analysis > Recovery time objective (RTO)
+  - Business impact analysis > Recovery point objective (RPO)
+  - Business impact analysis > Mean time to repair (MTTR)
+  - Business impact analysis > Mean time between failures (MTBF)
+"5.3":
+  - Vendor assessment > Penetration testing
+  - Vendor assessment > Right-to-audit clause
+  - Vendor assessment > Evidence of internal audits
+  - Vendor assessment > Independent assessments
+  - Vendor assessment > Supply chain analysis
+  - Vendor selection > Due diligence
+  - Vendor selection > Conflict of interest
+  - Agreement types > Service-level agreement (SLA)
+  - Agreement types > Memorandum of agreement (MOA)
+  - Agreement types > Memorandum of understanding (MOU)
+  - Agreement types > Master service agreement (MSA)
+  - Agreement types > Work order (WO)/statement of work (SOW)
+  - Agreement types > Non-disclosure agreement (NDA)
+  - Agreement types > Business partners agreement (BPA)
+  - Vendor monitoring
+  - Questionnaires
+  - Rules of engagement
+"5.4":
+  - Compliance reporting > Internal
+  - Compliance reporting > External
+  - Consequences of non-compliance > Fines
+  - Consequences of non-compliance > Sanctions
+  - Consequences of non-compliance > Reputational damage
+  - Consequences of non-compliance > Loss of license
+  - Consequences of non-compliance > Contractual impacts
+  - Compliance monitoring > Due diligence/care
+  - Compliance monitoring > Attestation and acknowledgement
+  - Compliance monitoring > Internal and external
+  - Compliance monitoring > Automation
+  - Privacy > Legal implications > Local/regional
+  - Privacy > Legal implications > National
+  - Privacy > Legal implications > Global
+  - Privacy > Data subject
+  - Privacy > Controller vs. processor
+  - Privacy > Ownership
+  - Privacy > Data inventory and retention
+  - Privacy > Right to be forgotten
+"5.5":
+  - Attestation
+  - Internal > Compliance
+  - Internal > Audit committee
+  - Internal > Self-assessments
+  - External > Regulatory
+  - External > Examinations
+  - External > Assessment
+  - External > Independent third-party audit
+  - Penetration testing > Physical
+  - Penetration testing > Offensive
+  - Penetration testing > Defensive
+  - Penetration testing > Integrated
+  - Penetration testing > Known environment
+  - Penetration testing > Partially known environment
+  - Penetration testing > Unknown environment
+  - Penetration testing > Reconnaissance > Passive
+  - Penetration testing > Reconnaissance > Active
+"5.6":
+  - Phishing > Campaigns
+  - Phishing > Recognizing a phishing attempt
+  - Phishing > Responding to reported suspicious messages
+  - Anomalous behavior recognition > Risky
+  - Anomalous behavior recognition > Unexpected
+  - Anomalous behavior recognition > Unintentional
+  - User guidance and training > Policy/handbooks
+  - User guidance and training > Situational awareness
+  - User guidance and training > Insider threat
+  - User guidance and training > Password management
+  - User guidance and training > Removable media and cables
+  - User guidance and training > Social engineering
+  - User guidance and training > Operational security
+  - User guidance and training > Hybrid/remote work environments
+  - Reporting and monitoring > Initial
+  - Reporting and monitoring > Recurring
+  - Development
+  - Execution
