@@ -16,7 +16,8 @@ export type ItemSource = InFile<z.output<typeof formItemSchema>>;
 export type ExerciseSource = InFile<z.output<typeof exerciseSchema>>;
 /** Cards and exercises have every field of an exam item, so one type stands for all three. */
 export type QuestionSource = ItemSource;
-export type ChoiceSource = Extract<QuestionSource, { type: 'choice' }>;
+export type QuestionOfType<Type extends QuestionSource['type']> = Extract<QuestionSource, { type: Type }>;
+export type ChoiceSource = QuestionOfType<'choice'>;
 export type FormSource = InFile<{ id: string; title: string; free: boolean; items: ItemSource[] }>;
 export type PrimerSource = InFile<z.output<typeof primerSchema>> & { objective: string };
 export type SheetSource = InFile<z.output<typeof sheetSchema>> & { id: string };

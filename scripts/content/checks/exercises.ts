@@ -1,8 +1,13 @@
 import { createProblems, type Problem } from '../problems';
 import { getExercisesFile } from '../sourcePaths';
-import { getDomainId, listQuestions, type ExerciseSource, type ItemSource, type Sources } from '../sources';
-
-type ItemOfType<Type> = Extract<ItemSource, { type: Type }>;
+import {
+    getDomainId,
+    listQuestions,
+    type ExerciseSource,
+    type ItemSource,
+    type QuestionOfType,
+    type Sources,
+} from '../sources';
 
 const EXERCISE_ID_PREFIX = 'x-';
 const CORRECT_COUNT_WORDS: Partial<Record<number, string>> = { 2: 'two', 3: 'three', 4: 'four' };
@@ -10,7 +15,7 @@ const MIN_BLANK_COUNT = 3;
 const MAX_BLANK_COUNT = 10;
 const LEADING_ORDINAL = /^(?:first|second|third|next|then|last|lastly|finally|step \d|\d[.)])[\s,:]/i;
 
-function findSelectFaults({ options, prompt }: ItemOfType<'select'>): string[] {
+function findSelectFaults({ options, prompt }: QuestionOfType<'select'>): string[] {
     const correctCount = options.filter(({ correct }) => correct).length;
     const countWord = CORRECT_COUNT_WORDS[correctCount];
     if (!countWord) {
@@ -20,19 +25,19 @@ function findSelectFaults({ options, prompt }: ItemOfType<'select'>): string[] {
     return instruction.test(prompt) ? [] : [`prompt must give the number of correct options: "Choose ${countWord}."`];
 }
 
-function findMatchFaults({ categories, entries }: ItemOfType<'match'>): string[] {
+function findMatchFaults({ categories, entries }: QuestionOfType<'match'>): string[] {
     return entries
         .filter(({ category }) => !categories.includes(category))
         .map(({ category }) => `category "${category}" is not in categories`);
 }
 
-function findOrderFaults({ steps }: ItemOfType<'order'>): string[] {
+function findOrderFaults({ steps }: QuestionOfType<'order'>): string[] {
     return steps
         .filter(({ text }) => LEADING_ORDINAL.test(text))
         .map(({ text }) => `step "${text}" reveals its position`);
 }
 
-function findTableFaults({ columns, rows }: ItemOfType<'table'>): string[] {
+function findTableFaults({ columns, rows }: QuestionOfType<'table'>): string[] {
     const faults = rows
         .filter(({ cells }) => cells.length !== columns.length)
         .map(({ label, cells }) => `row "${label}" has ${cells.length} cells; expected ${columns.length}`);

@@ -1,7 +1,7 @@
 import type { ChoiceItem, ExamItem, TableItem } from '../../../lib/content/examTypes';
 import type { Card, ChoiceQuestion } from '../../../lib/content/types';
 import { shuffleByKey } from '../shuffleByKey';
-import type { CardSource, ChoiceSource, ItemSource } from '../sources';
+import type { CardSource, ChoiceSource, ItemSource, QuestionOfType } from '../sources';
 import type { GlossaryIndex } from '../text/glossaryIndex';
 import { listProseTexts } from '../text/sourceText';
 
@@ -26,7 +26,7 @@ function compileChoice(question: ChoiceSource, glossaryIndex: GlossaryIndex): Ch
     };
 }
 
-function compileTableRows({ id, rows }: Extract<ItemSource, { type: 'table' }>): TableItem['rows'] {
+function compileTableRows({ id, rows }: QuestionOfType<'table'>): TableItem['rows'] {
     return rows.map(({ label, cells }, rowIndex) => ({
         label,
         cells: cells.map((cell, columnIndex) => {
