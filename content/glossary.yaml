@@ -8,6 +8,9 @@
 - acronym: AAA
   expansion: Authentication, Authorization, and Accounting
   meaning: Proving who you are, deciding what you may do and recording what you did.
+- acronym: ACK
+  expansion: Acknowledgment
+  meaning: The TCP flag that confirms receipt and completes the three-way handshake.
 - acronym: ACL
   expansion: Access Control List
   meaning: A list of rules that allow or deny access to a file, a resource or a network.
@@ -81,6 +84,9 @@
 - acronym: BYOD
   expansion: Bring Your Own Device
   meaning: A model in which staff do their work on devices that they own.
+- acronym: C2
+  expansion: Command and Control
+  meaning: The channel through which an attacker directs compromised systems.
 - acronym: CA
   expansion: Certificate Authority
   meaning: The trusted issuer that signs certificates, binding a name to a public key.
@@ -99,12 +105,24 @@
 - acronym: CCMP
   expansion: Counter Mode with CBC-MAC Protocol
   meaning: The AES-based protocol that encrypts and authenticates Wi-Fi frames in WPA2 and WPA3.
+- acronym: CCPA
+  expansion: California Consumer Privacy Act
+  meaning: Gives California residents rights over the personal data that businesses hold on them.
 - acronym: CCTV
   expansion: Closed-circuit Television
   meaning: Cameras whose video goes to private monitors and recorders.
+- acronym: CEO
+  expansion: Chief Executive Officer
+  meaning: The most senior manager of an organization.
+- acronym: CER
+  expansion: Crossover Error Rate
+  meaning: The point at which a biometric system's two error rates are equal; lower is better.
 - acronym: CERT
   expansion: Computer Emergency Response Team
   meaning: A team that coordinates the response to incidents and publishes advisories.
+- acronym: CFAA
+  expansion: Computer Fraud and Abuse Act
+  meaning: The US law that makes unauthorized access to computers a crime.
 - acronym: CFB
   expansion: Cipher Feedback
   meaning: A mode that feeds ciphertext back into a block cipher to make it act as a stream cipher.
@@ -120,6 +138,9 @@
 - acronym: CIRT
   expansion: Computer Incident Response Team
   meaning: The people assigned to investigate, contain and recover from security incidents.
+- acronym: CISA
+  expansion: Cybersecurity and Infrastructure Security Agency
+  meaning: The US agency that issues security advisories and helps defend critical infrastructure.
 - acronym: CMS
   expansion: Content Management System
   meaning: Software for publishing a website, often extended with plug-ins that need patching.
@@ -132,15 +153,24 @@
 - acronym: COPE
   expansion: Corporate-owned, Personally Enabled
   meaning: A model in which the organization owns and manages the device but allows personal use.
+- acronym: COPPA
+  expansion: Children's Online Privacy Protection Act
+  meaning: The US law on collecting data online from children under 13.
 - acronym: CP
   expansion: Contingency Planning
   meaning: Preparing interim measures that restore a system's service after a disruption.
+- acronym: CPU
+  expansion: Central Processing Unit
+  meaning: The processor that runs a computer's instructions.
 - acronym: CRC
   expansion: Cyclic Redundancy Check
   meaning: A checksum that catches accidental corruption but not deliberate tampering.
 - acronym: CRL
   expansion: Certificate Revocation List
   meaning: An issuer's signed list of the certificates that it withdrew before they expired.
+- acronym: CSF
+  expansion: Cybersecurity Framework
+  meaning: NIST's security outcomes, grouped under Govern, Identify, Protect, Detect, Respond and Recover.
 - acronym: CSO
   expansion: Chief Security Officer
   meaning: The executive who answers for security as a whole, often including physical security.
@@ -213,6 +243,9 @@
 - acronym: DNSSEC
   expansion: Domain Name System Security Extensions
   meaning: Signs DNS records so that resolvers can detect forged answers; it does not encrypt them.
+- acronym: DOM
+  expansion: Document Object Model
+  meaning: The browser's in-memory form of a page, which scripts can read and change.
 - acronym: DoS
   expansion: Denial of Service
   meaning: An attack that makes a system unavailable by exhausting or crashing it.
@@ -246,6 +279,9 @@
 - acronym: EDR
   expansion: Endpoint Detection and Response
   meaning: An agent that records behavior on a host, flags attacks and lets responders isolate it.
+- acronym: EF
+  expansion: Exposure Factor
+  meaning: The percentage of an asset's value that one incident destroys.
 - acronym: EFS
   expansion: Encrypting File System
   meaning: The Windows feature that encrypts chosen files and folders for one user.
@@ -264,18 +300,36 @@
 - acronym: FACL
   expansion: File System Access Control List
   meaning: Permissions on a file or directory for individually named users and groups.
+- acronym: FAR
+  expansion: False Acceptance Rate
+  meaning: How often a biometric system admits the wrong person.
 - acronym: FDE
   expansion: Full Disk Encryption
   meaning: Encrypts a whole drive, so a lost, powered-off device reveals nothing.
+- acronym: FERPA
+  expansion: Family Educational Rights and Privacy Act
+  meaning: The US law that protects students' education records.
+- acronym: FIDO2
+  expansion: Fast Identity Online 2
+  meaning: Standards for phishing-resistant sign-in with a key pair tied to each site.
 - acronym: FIM
   expansion: File Integrity Monitoring
   meaning: Alerts when important files no longer match their recorded hashes.
+- acronym: FIPS
+  expansion: Federal Information Processing Standards
+  meaning: NIST standards that bind US agencies, such as FIPS 140 for cryptographic modules.
+- acronym: FISMA
+  expansion: Federal Information Security Modernization Act
+  meaning: The US law that requires federal agencies to run security programs.
 - acronym: FPGA
   expansion: Field-programmable Gate Array
   meaning: A chip whose logic can be reconfigured after it is made.
 - acronym: FRR
   expansion: False Rejection Rate
   meaning: How often a biometric system turns away the right person.
+- acronym: FTC
+  expansion: Federal Trade Commission
+  meaning: The US regulator that acts against unfair or deceptive business practices, including poor data security.
 - acronym: FTP
   expansion: File Transfer Protocol
   meaning: Moves files, and the password, in cleartext over TCP ports 20 and 21.
@@ -288,6 +342,12 @@
 - acronym: GDPR
   expansion: General Data Protection Regulation
   meaning: The European Union's law on the personal data of people in the EU.
+- acronym: GIF
+  expansion: Graphics Interchange Format
+  meaning: A pixel image format that supports simple animation.
+- acronym: GLBA
+  expansion: Gramm-Leach-Bliley Act
+  meaning: The US law that makes financial institutions protect their customers' information.
 - acronym: GPG
   expansion: GNU Privacy Guard
   meaning: Free software that encrypts and signs files and email to the OpenPGP standard.
@@ -312,6 +372,9 @@
 - acronym: HIDS
   expansion: Host-based Intrusion Detection System
   meaning: Watches one computer's logs, files and processes and alerts without blocking.
+- acronym: HIPAA
+  expansion: Health Insurance Portability and Accountability Act
+  meaning: The US law that sets privacy and security rules for health information.
 - acronym: HIPS
   expansion: Host-based Intrusion Prevention System
   meaning: Watches activity on one computer and blocks what it judges malicious.
@@ -321,6 +384,9 @@
 - acronym: HOTP
   expansion: HMAC-based One-time Password
   meaning: A single-use code derived from a secret and a counter; it does not expire with time.
+- acronym: HR
+  expansion: Human Resources
+  meaning: The department that handles hiring, personnel records and departures.
 - acronym: HSM
   expansion: Hardware Security Module
   meaning: A tamper-resistant device that generates, stores and uses keys for many systems.
@@ -363,6 +429,9 @@
 - acronym: IDS
   expansion: Intrusion Detection System
   meaning: Watches for signs of attack and raises alerts, but blocks nothing.
+- acronym: IEC
+  expansion: International Electrotechnical Commission
+  meaning: The standards body that publishes the 27000 series jointly with ISO.
 - acronym: IEEE
   expansion: Institute of Electrical and Electronics Engineers
   meaning: The body behind network standards such as 802.11 and 802.1X.
@@ -375,6 +444,9 @@
 - acronym: IMAP
   expansion: Internet Message Access Protocol
   meaning: Reads mail that stays on the server, on TCP port 143, or 993 with TLS.
+- acronym: IMAPS
+  expansion: Internet Message Access Protocol Secure
+  meaning: IMAP inside TLS, on TCP port 993.
 - acronym: IoC
   expansion: Indicator of Compromise
   meaning: Evidence, such as a file hash or an address, that suggests a system was breached.
@@ -413,12 +485,18 @@
 - acronym: IV
   expansion: Initialization Vector
   meaning: A non-secret starting value that makes the same plaintext encrypt differently each time.
+- acronym: JPEG
+  expansion: Joint Photographic Experts Group
+  meaning: A compressed image format for photographs.
 - acronym: KDC
   expansion: Key Distribution Center
   meaning: The trusted Kerberos server that authenticates users and issues tickets.
 - acronym: KEK
   expansion: Key Encryption Key
   meaning: A key whose only job is to encrypt other keys.
+- acronym: KRI
+  expansion: Key Risk Indicator
+  meaning: A measurement that gives early warning that a risk is growing.
 - acronym: L2TP
   expansion: Layer 2 Tunneling Protocol
   meaning: A tunneling protocol with no encryption of its own, so it is paired with IPsec.
@@ -428,6 +506,9 @@
 - acronym: LDAP
   expansion: Lightweight Directory Access Protocol
   meaning: Queries and updates a directory of users and groups, on port 389.
+- acronym: LDAPS
+  expansion: Lightweight Directory Access Protocol Secure
+  meaning: LDAP inside TLS, on TCP port 636.
 - acronym: LEAP
   expansion: Lightweight Extensible Authentication Protocol
   meaning: Cisco's obsolete wireless sign-in method, open to offline dictionary attacks.
@@ -482,6 +563,9 @@
 - acronym: MPLS
   expansion: Multiprotocol Label Switching
   meaning: Forwards traffic across a carrier's network by labels; it separates customers but does not encrypt.
+- acronym: MRI
+  expansion: Magnetic Resonance Imaging
+  meaning: Medical scanning whose equipment runs embedded software that is often hard to patch.
 - acronym: MS-CHAP
   expansion: Microsoft Challenge Handshake Authentication Protocol
   meaning: Microsoft's challenge-response sign-in, too weak to use outside an encrypted tunnel.
@@ -498,6 +582,9 @@
 - acronym: MTBF
   expansion: Mean Time Between Failures
   meaning: The average time that a repairable system runs before it fails again.
+- acronym: MTD
+  expansion: Maximum Tolerable Downtime
+  meaning: The longest that a business process can be down before the harm is unacceptable.
 - acronym: MTTF
   expansion: Mean Time to Failure
   meaning: The average life of a part that is replaced, not repaired.
@@ -519,6 +606,9 @@
 - acronym: NDA
   expansion: Non-disclosure Agreement
   meaning: A contract to keep shared information confidential.
+- acronym: NetBIOS
+  expansion: Network Basic Input/Output System
+  meaning: Legacy Windows naming and session services, on ports 137 to 139.
 - acronym: NFC
   expansion: Near Field Communication
   meaning: Radio that works across a few centimeters, as in tap-to-pay.
@@ -534,6 +624,13 @@
 - acronym: NIST
   expansion: National Institute of Standards and Technology
   meaning: The US agency that publishes the Cybersecurity Framework and the SP 800 guides.
+- acronym: NIST SP
+  expansion: NIST Special Publication
+  meaning: A guide from the US National Institute of Standards and Technology; the 800 series covers security.
+  aliases: [SP 800]
+- acronym: NSA
+  expansion: National Security Agency
+  meaning: The US signals intelligence agency, which also protects national security systems.
 - acronym: NTFS
   expansion: New Technology File System
   meaning: The Windows file system, with per-file permissions, auditing and encryption.
@@ -580,6 +677,9 @@
 - acronym: P2P
   expansion: Peer to Peer
   meaning: A design in which computers exchange data directly, with no central server.
+- acronym: P7B
+  expansion: "PKCS #7"
+  meaning: A file that bundles certificates and holds no private key.
 - acronym: PaaS
   expansion: Platform as a Service
   meaning: The provider runs the operating system and runtime; the customer brings code and data.
@@ -611,6 +711,9 @@
   expansion: Payment Card Industry Data Security Standard
   meaning: The card industry's contractual rules for anyone who stores, processes or transmits card data.
   aliases: [PCI-DSS]
+- acronym: PDF
+  expansion: Portable Document Format
+  meaning: A fixed-layout document format that can carry scripts, links and attachments.
 - acronym: PDU
   expansion: Power Distribution Unit
   meaning: Feeds power to the equipment in a rack, often with remote metering and switching.
@@ -635,6 +738,9 @@
 - acronym: PII
   expansion: Personally Identifiable Information
   meaning: Data that identifies a person, alone or when combined with other data.
+- acronym: PIN
+  expansion: Personal Identification Number
+  meaning: A short secret code, which counts as something you know.
 - acronym: PIV
   expansion: Personal Identity Verification
   meaning: The US federal smart card for entering buildings and signing in to systems.
@@ -648,6 +754,9 @@
   expansion: Post Office Protocol
   meaning: Downloads mail from a server; version 3 uses TCP port 110, or 995 with TLS.
   aliases: [POP3]
+- acronym: POP3S
+  expansion: Post Office Protocol 3 Secure
+  meaning: POP3 inside TLS, on TCP port 995.
 - acronym: POTS
   expansion: Plain Old Telephone Service
   meaning: Analog telephone service over copper lines.
@@ -666,6 +775,9 @@
 - acronym: PUP
   expansion: Potentially Unwanted Program
   meaning: Software such as adware that comes bundled with something else and is not clearly malicious.
+- acronym: QR
+  expansion: Quick Response
+  meaning: A square barcode that often holds a link which people cannot read before scanning it.
 - acronym: RA
   expansion: Recovery Agent
   meaning: A person or account authorized to recover keys or decrypt data when the owner cannot.
@@ -684,6 +796,9 @@
 - acronym: RAID
   expansion: Redundant Array of Independent Disks
   meaning: Combines drives for speed or to survive a drive failure; it is no backup. The I is also read as Inexpensive.
+- acronym: RAM
+  expansion: Random Access Memory
+  meaning: A computer's working memory, whose contents are lost when power goes.
 - acronym: RAS
   expansion: Remote Access Server
   meaning: Accepts connections from remote users and admits them to the internal network.
@@ -759,6 +874,9 @@
 - acronym: SCEP
   expansion: Simple Certificate Enrollment Protocol
   meaning: Lets managed devices request and receive certificates automatically.
+- acronym: SCP
+  expansion: Secure Copy Protocol
+  meaning: Copies files over SSH, on TCP port 22.
 - acronym: SD-WAN
   expansion: Software-defined Wide Area Network
   meaning: Steers traffic between sites over several kinds of link according to central policy.
@@ -800,6 +918,9 @@
 - acronym: SIM
   expansion: Subscriber Identity Module
   meaning: The chip that identifies a subscriber to a mobile network.
+- acronym: SIP
+  expansion: Session Initiation Protocol
+  meaning: Sets up and ends voice and video calls, on port 5060, or 5061 with TLS.
 - acronym: SLA
   expansion: Service-level Agreement
   meaning: Sets measurable service targets, such as uptime, and the remedy for missing them.
@@ -839,6 +960,9 @@
 - acronym: SOW
   expansion: Statement of Work
   meaning: Lists the tasks, deliverables and dates of one particular project.
+- acronym: SOX
+  expansion: Sarbanes-Oxley Act
+  meaning: The US law that requires public companies to keep controls over financial reporting.
 - acronym: SPF
   expansion: Sender Policy Framework
   meaning: A DNS record that lists the servers allowed to send mail for a domain.
@@ -866,21 +990,36 @@
 - acronym: SSO
   expansion: Single Sign-on
   meaning: One sign-in that opens many applications.
+- acronym: STARTTLS
+  expansion: Start Transport Layer Security
+  meaning: A command that upgrades a cleartext connection to TLS on the same port.
 - acronym: STIX
   expansion: Structured Threat Information Expression
   meaning: A machine-readable format for describing threat intelligence.
+- acronym: SVG
+  expansion: Scalable Vector Graphics
+  meaning: An XML image format that can contain script.
 - acronym: SWG
   expansion: Secure Web Gateway
   meaning: A proxy that filters users' web traffic by category, reputation and content.
+- acronym: SYN
+  expansion: Synchronize
+  meaning: The TCP flag that asks to open a connection.
 - acronym: TACACS+
   expansion: Terminal Access Controller Access-Control System Plus
   meaning: AAA for administering network devices, with per-command authorization, on TCP port 49.
 - acronym: TAXII
   expansion: Trusted Automated Exchange of Intelligence Information
   meaning: The protocol that transports STIX threat intelligence over HTTPS; its older name says Indicator for Intelligence.
+- acronym: TCP
+  expansion: Transmission Control Protocol
+  meaning: Reliable, ordered transport that begins with a three-way handshake.
 - acronym: TCP/IP
   expansion: Transmission Control Protocol/Internet Protocol
   meaning: The family of protocols on which the internet runs.
+- acronym: TFTP
+  expansion: Trivial File Transfer Protocol
+  meaning: Simple file transfer with no sign-in or encryption, on UDP port 69.
 - acronym: TGT
   expansion: Ticket Granting Ticket
   meaning: The Kerberos ticket issued at sign-in and used to request tickets for services.
@@ -908,6 +1047,9 @@
 - acronym: TTP
   expansion: Tactics, Techniques, and Procedures
   meaning: The characteristic way in which an attacker works, from goals down to exact steps.
+- acronym: TXT
+  expansion: Text Record
+  meaning: The DNS record type in which SPF, DKIM and DMARC data are published.
 - acronym: UAT
   expansion: User Acceptance Testing
   meaning: Users confirm that a system meets their needs before it goes live.
@@ -941,6 +1083,9 @@
 - acronym: USB OTG
   expansion: USB On-The-Go
   meaning: Lets a phone or tablet act as the host for drives and other USB devices.
+- acronym: UTC
+  expansion: Coordinated Universal Time
+  meaning: The reference time that lets logs from different time zones be compared.
 - acronym: UTM
   expansion: Unified Threat Management
   meaning: One appliance that combines a firewall, malware scanning, filtering and more.
@@ -1004,6 +1149,9 @@
 - acronym: WTLS
   expansion: Wireless Transport Layer Security
   meaning: An obsolete variant of TLS for early mobile web browsing.
+- acronym: XCCDF
+  expansion: Extensible Configuration Checklist Description Format
+  meaning: The SCAP format for writing security checklists and benchmarks.
 - acronym: XDR
   expansion: Extended Detection and Response
   meaning: Correlates detections and responds across endpoints, network, email and cloud.

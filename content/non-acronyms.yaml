@@ -2,6 +2,7 @@
 
 # Everyday abbreviations and units
 - AM
+- EU
 - GB
 - GHz
 - ID
@@ -19,9 +20,34 @@
 # Names
 - iOS
 - MITRE
+- MySQL
+- OpenID
+- OpenSSL
+- ZIP
 
-# Keywords of protocols and languages
+# Keywords of protocols, formats and languages
+- AUTH
+- BEGIN
+- EHLO
+- END
+- FROM
 - GET
+- LOGIN
+- MAIL
+- PASS
 - POST
+- RETR
 - SELECT
 - UNION
+- USER
+
+# Parts of a CVSS vector. The longest match wins, so "AV:N" is not linked to Antivirus.
+- AV:A
+- AV:L
+- AV:N
+- AV:P
+- PR:H
+- PR:L
+- PR:N
+- UI:N
+- UI:R
