@@ -1055,7 +1055,6 @@
       note: No browser appears in the tree.
     - option: A domain logon script
       note: That runs at sign-in and is not launched by Word.
-  source: MITRE ATT&CK T1204.002
 
 - id: injection-ldap-directory-filter
   topic: Application attacks > Injection
