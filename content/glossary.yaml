@@ -126,6 +126,9 @@
 - acronym: CFB
   expansion: Cipher Feedback
   meaning: A mode that feeds ciphertext back into a block cipher to make it act as a stream cipher.
+- acronym: CFO
+  expansion: Chief Financial Officer
+  meaning: The executive who answers for an organization's finances.
 - acronym: CHAP
   expansion: Challenge Handshake Authentication Protocol
   meaning: Authenticates by hashing a challenge with a shared secret, so the password is never sent.
@@ -138,9 +141,15 @@
 - acronym: CIRT
   expansion: Computer Incident Response Team
   meaning: The people assigned to investigate, contain and recover from security incidents.
+- acronym: CIS
+  expansion: Center for Internet Security
+  meaning: A nonprofit that publishes hardening benchmarks and a prioritized list of controls.
 - acronym: CISA
   expansion: Cybersecurity and Infrastructure Security Agency
   meaning: The US agency that issues security advisories and helps defend critical infrastructure.
+- acronym: CISO
+  expansion: Chief Information Security Officer
+  meaning: The executive who leads the information security program.
 - acronym: CMS
   expansion: Content Management System
   meaning: Software for publishing a website, often extended with plug-ins that need patching.
@@ -234,6 +243,9 @@
 - acronym: DMARC
   expansion: Domain-based Message Authentication, Reporting, and Conformance
   meaning: Tells receivers what to do with mail that has no SPF or DKIM pass aligned with its From domain.
+- acronym: DMZ
+  expansion: Demilitarized Zone
+  meaning: The older name for a screened subnet, which holds the servers that the internet may reach.
 - acronym: DNAT
   expansion: Destination Network Address Translation
   meaning: Rewrites a packet's destination address, typically to publish an internal server.
@@ -628,6 +640,9 @@
   expansion: NIST Special Publication
   meaning: A guide from the US National Institute of Standards and Technology; the 800 series covers security.
   aliases: [SP 800]
+- acronym: NOP
+  expansion: No Operation
+  meaning: A processor instruction that does nothing; long runs of it suggest an overflow exploit.
 - acronym: NSA
   expansion: National Security Agency
   meaning: The US signals intelligence agency, which also protects national security systems.
@@ -653,6 +668,9 @@
 - acronym: OS
   expansion: Operating System
   meaning: The software that manages a computer's hardware and runs its programs.
+- acronym: OSI
+  expansion: Open Systems Interconnection
+  meaning: The seven-layer model of networking, from the physical layer up to the application.
 - acronym: OSINT
   expansion: Open-source Intelligence
   meaning: Information gathered from sources that anyone can reach.
@@ -750,6 +768,9 @@
 - acronym: PKI
   expansion: Public Key Infrastructure
   meaning: The authorities, policies and systems that issue, publish and revoke certificates.
+- acronym: PNG
+  expansion: Portable Network Graphics
+  meaning: A pixel image format with lossless compression.
 - acronym: POP
   expansion: Post Office Protocol
   meaning: Downloads mail from a server; version 3 uses TCP port 110, or 995 with TLS.
@@ -963,6 +984,9 @@
 - acronym: SOX
   expansion: Sarbanes-Oxley Act
   meaning: The US law that requires public companies to keep controls over financial reporting.
+- acronym: SPAN
+  expansion: Switched Port Analyzer
+  meaning: A switch feature that copies traffic to a monitoring port.
 - acronym: SPF
   expansion: Sender Policy Framework
   meaning: A DNS record that lists the servers allowed to send mail for a domain.
@@ -984,6 +1008,9 @@
 - acronym: SSH
   expansion: Secure Shell
   meaning: Encrypted remote command line and tunneling, on TCP port 22.
+- acronym: SSID
+  expansion: Service Set Identifier
+  meaning: The name of a Wi-Fi network.
 - acronym: SSL
   expansion: Secure Sockets Layer
   meaning: The obsolete forerunner of TLS, whose name is still used loosely for it.
@@ -1044,6 +1071,9 @@
 - acronym: TSIG
   expansion: Transaction Signature
   meaning: Authenticates DNS updates and zone transfers with a shared secret.
+- acronym: TTLS
+  expansion: Tunneled Transport Layer Security
+  meaning: An EAP method that runs another sign-in inside a TLS tunnel, with no client certificate needed.
 - acronym: TTP
   expansion: Tactics, Techniques, and Procedures
   meaning: The characteristic way in which an attacker works, from goals down to exact steps.
@@ -1137,12 +1167,21 @@
 - acronym: WIPS
   expansion: Wireless Intrusion Prevention System
   meaning: Detects rogue wireless devices and actively disrupts their connections.
+- acronym: WLAN
+  expansion: Wireless Local Area Network
+  meaning: A local network that devices join by Wi-Fi.
 - acronym: WO
   expansion: Work Order
   meaning: Authorizes one specific job, usually under an existing contract.
 - acronym: WPA
   expansion: Wi-Fi Protected Access
   meaning: The family of Wi-Fi security standards that replaced WEP; its first version is obsolete.
+- acronym: WPA2
+  expansion: Wi-Fi Protected Access 2
+  meaning: Wi-Fi security based on AES, whose shared passphrase can be guessed offline from a captured handshake.
+- acronym: WPA3
+  expansion: Wi-Fi Protected Access 3
+  meaning: Current Wi-Fi security, which adds SAE against offline guessing and protects management frames.
 - acronym: WPS
   expansion: Wi-Fi Protected Setup
   meaning: Joins devices to Wi-Fi by button or PIN; the PIN can be found by brute force.

@@ -9,6 +9,8 @@
 - IT
 - KB
 - MB
+- MGMT
+- MHz
 - OK
 - PC
 - PM
@@ -23,11 +25,13 @@
 - MySQL
 - OpenID
 - OpenSSL
+- WHOIS
 - ZIP
 
 # Keywords of protocols, formats and languages
 - AUTH
 - BEGIN
+- DMARC1
 - EHLO
 - END
 - FROM
@@ -51,3 +55,6 @@
 - PR:N
 - UI:N
 - UI:R
+
+# An exhibit heading in which CERT is short for certificate
+- NAME IN CERT

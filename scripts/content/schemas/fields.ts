@@ -4,9 +4,13 @@ import { countSentences } from '../text/words';
 
 const MAX_EXHIBIT_LINE_LENGTH = 56;
 
+function describeNonString(value: unknown): string {
+    return value === undefined || value === null ? 'is required' : 'must be a string; quote the value';
+}
+
 /** One line of text. Whitespace is collapsed, so the way an editor wraps a value does not change the build. */
 export const textSchema = z
-    .string({ error: (issue) => (issue.input === undefined ? 'is required' : 'must be a string; quote the value') })
+    .string({ error: ({ input }) => describeNonString(input) })
     .normalize('NFC')
     .overwrite((text) => text.replace(/\s+/g, ' ').trim())
     .min(1, 'must not be empty');

@@ -1,0 +1,23 @@
+import { describe, expect, it } from 'vitest';
+
+import { createPrimer, createSources, listMessages } from '../testing/fixtures';
+import { checkGuides } from './guides';
+
+describe('checkGuides', () => {
+    it.each([330, 480])('accepts a primer of %i words', (wordCount) => {
+        expect(checkGuides(createSources({ primers: [createPrimer(wordCount)] }))).toEqual([]);
+    });
+
+    it.each([329, 481])('rejects a primer of %i words', (wordCount) => {
+        const problems = checkGuides(createSources({ primers: [createPrimer(wordCount)] }));
+        expect(listMessages(problems)).toEqual([`has ${wordCount} words; expected 330 to 480`]);
+    });
+
+    it('rejects Markdown', () => {
+        const primer = createPrimer();
+        const problems = checkGuides(
+            createSources({ primers: [{ ...primer, summary: `**Salt** ${primer.summary}` }] }),
+        );
+        expect(listMessages(problems)).toEqual([expect.stringContaining('"**Salt**" is Markdown')]);
+    });
+});
