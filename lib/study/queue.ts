@@ -1,0 +1,75 @@
+import type { CardSummary } from '../content/types';
+import { getDailyActivity } from '../journal/progress';
+import type { CardState } from '../scheduling/scheduler';
+import { MINUTE_MS } from '../util/time';
+import { getNewCardOrder } from './newCardOrder';
+import { getActiveCards, type StudyData, type StudyScope } from './studyData';
+
+/** Relearning cards count as learning. */
+export interface QueueCounts {
+    new: number;
+    learning: number;
+    review: number;
+}
+
+export interface NextDue {
+    due: number;
+    cardCount: number;
+}
+
+interface SeenCard {
+    card: CardSummary;
+    cardState: CardState;
+}
+
+/** Due learning cards, then due review cards, then today's new cards. */
+export function buildQueue(data: StudyData, scope?: StudyScope): CardSummary[] {
+    return [...getDueCards(data, scope), ...getUnseenCards(data, scope).slice(0, getNewCardAllowance(data))];
+}
+
+/** Learning cards before review cards, each most overdue first. */
+export function getDueCards(data: StudyData, scope?: StudyScope): CardSummary[] {
+    const getRank = ({ cardState }: SeenCard): number => (cardState.state === 'review' ? 1 : 0);
+    return getSeenCards(data, scope)
+        .filter(({ cardState }) => cardState.due <= data.time.now)
+        .sort((left, right) => getRank(left) - getRank(right) || left.cardState.due - right.cardState.due)
+        .map(({ card }) => card);
+}
+
+/** Active cards that have been reviewed, with their states. */
+export function getSeenCards(data: StudyData, scope?: StudyScope): SeenCard[] {
+    return getActiveCards(data, scope)
+        .map((card) => ({ card, cardState: data.progress.cardStates.get(card.id) }))
+        .filter((entry): entry is SeenCard => entry.cardState !== undefined);
+}
+
+/** Active cards that have never been reviewed, in the order they are introduced. */
+export function getUnseenCards(data: StudyData, scope?: StudyScope): CardSummary[] {
+    const unseenCards = new Set(getActiveCards(data, scope).filter((card) => !data.progress.cardStates.has(card.id)));
+    return getNewCardOrder(data.catalog).filter((card) => unseenCards.has(card));
+}
+
+export function getNewCardAllowance({ progress, settings, time }: StudyData): number {
+    return Math.max(0, settings.newPerDay - getDailyActivity(progress, time.today).newIntroduced);
+}
+
+export function countQueue(data: StudyData, queue: readonly CardSummary[]): QueueCounts {
+    const counts = { new: 0, learning: 0, review: 0 };
+    for (const card of queue) {
+        const state = data.progress.cardStates.get(card.id)?.state ?? 'new';
+        counts[state === 'relearning' ? 'learning' : state]++;
+    }
+    return counts;
+}
+
+/** The next time a card falls due, with the number of cards that do so within the same minute. */
+export function findNextDue(data: StudyData, scope?: StudyScope): NextDue | null {
+    const dueTimes = getSeenCards(data, scope)
+        .map(({ cardState }) => cardState.due)
+        .filter((due) => due > data.time.now);
+    if (dueTimes.length === 0) {
+        return null;
+    }
+    const earliestDue = Math.min(...dueTimes);
+    return { due: earliestDue, cardCount: dueTimes.filter((due) => due < earliestDue + MINUTE_MS).length };
+}
