@@ -1,0 +1,3 @@
+export { ErrorScreen as ErrorBoundary } from '../components/shell/ErrorScreen';
+export { RootLayout as default } from '../components/shell/RootLayout';
+export { Spinner as SuspenseFallback } from '../components/ui/Spinner';

@@ -1,0 +1,7 @@
+interface CardMenuButtonProps {
+    cardId: string;
+}
+
+export function CardMenuButton(_props: CardMenuButtonProps): null {
+    return null;
+}

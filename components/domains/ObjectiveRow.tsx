@@ -1,0 +1,47 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { formatPercent } from '../../lib/format/numbers';
+import type { ObjectiveMastery } from '../../lib/insights/mastery';
+import { openObjective } from '../shell/navigation';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface ObjectiveRowProps extends ObjectiveMastery {
+    dueCount?: number;
+}
+
+/** An objective with its mastery. It opens the objective. */
+export function ObjectiveRow({ objective, mastery, missedCount, dueCount = 0 }: ObjectiveRowProps): ReactElement {
+    return (
+        <Touchable onPress={() => openObjective(objective.id)} style={[layout.row, styles.row]}>
+            <View style={styles.body}>
+                <View style={layout.wrappingRow}>
+                    <Text variant="label" style={styles.title}>{`${objective.id} ${objective.title}`}</Text>
+                    {dueCount > 0 && <Badge tone="positive" label={`${dueCount} due`} />}
+                    {mastery === null ? (
+                        <Text variant="caption" tone="neutral">
+                            Not started
+                        </Text>
+                    ) : (
+                        <Text variant="action">{formatPercent(mastery)}</Text>
+                    )}
+                </View>
+                {missedCount > 0 && <Text variant="caption" tone="neutral">{`${missedCount} missed last time`}</Text>}
+                <ProgressBar ratio={mastery ?? 0} />
+            </View>
+            <Icon glyph={ChevronRight} />
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+    body: { flex: 1, gap: 6 },
+    title: { flexGrow: 1, flexBasis: '50%' },
+});

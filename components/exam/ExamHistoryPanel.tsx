@@ -1,0 +1,3 @@
+export function ExamHistoryPanel(): null {
+    return null;
+}

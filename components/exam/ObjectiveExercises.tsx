@@ -1,0 +1,7 @@
+interface ObjectiveExercisesProps {
+    objectiveId: string;
+}
+
+export function ObjectiveExercises(_props: ObjectiveExercisesProps): null {
+    return null;
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { getObjectiveMastery, rankWeakestObjectives } from '../../lib/insights/mastery';
+import type { StudyData } from '../../lib/study/studyData';
+import { ObjectiveRow } from '../domains/ObjectiveRow';
+import { RowGroup } from '../ui/RowGroup';
+
+const ROW_COUNT = 3;
+
+interface NeedsWorkGroupProps {
+    data: StudyData;
+}
+
+/** The weakest objectives; before any review, the first ones. */
+export function NeedsWorkGroup({ data }: NeedsWorkGroupProps): ReactElement {
+    const rows = rankWeakestObjectives(data)
+        .slice(0, ROW_COUNT)
+        .map((objective) => getObjectiveMastery(data, objective));
+    return (
+        <RowGroup heading={rows.some((row) => row.mastery !== null) ? 'Needs work' : 'Up first'}>
+            {rows.map((row) => (
+                <ObjectiveRow key={row.objective.id} {...row} />
+            ))}
+        </RowGroup>
+    );
+}

@@ -1,0 +1,50 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { FONT_ASSETS } from '../../constants/fonts';
+import { ServicesContext } from '../../contexts/ServicesContext';
+import { UserStoreContext } from '../../contexts/UserStoreContext';
+import type { StoreLoader } from '../../lib/journal/storeLoader';
+import type { Services } from '../../lib/services';
+import { ToastProvider } from '../ui/ToastProvider';
+import { PaletteProvider } from './PaletteProvider';
+import { Preloader } from './Preloader';
+import { StoreStatusScreen } from './StoreStatusScreen';
+
+interface AppProvidersProps {
+    services: Services;
+    storeLoader: StoreLoader;
+    children: ReactNode;
+}
+
+/** Draws `children` once the fonts and the user's data have loaded, and otherwise says why it cannot. */
+export function AppProviders({ services, storeLoader, children }: AppProvidersProps): ReactElement {
+    const status = useSyncExternalStore(storeLoader.subscribe, storeLoader.getState);
+    const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+    const isLoading = status.name === 'loading' || !(areFontsLoaded || fontError);
+    const store = status.name === 'ready' ? status.store : null;
+
+    useEffect(() => {
+        if (!isLoading) {
+            hideSplashScreen();
+        }
+    }, [isLoading]);
+
+    return (
+        <ServicesContext value={services}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <PaletteProvider store={store}>
+                    {store && !isLoading ? (
+                        <UserStoreContext value={store}>
+                            <ToastProvider>{children}</ToastProvider>
+                            <Preloader storeLoader={storeLoader} />
+                        </UserStoreContext>
+                    ) : (
+                        <StoreStatusScreen status={status} storeLoader={storeLoader} />
+                    )}
+                </PaletteProvider>
+            </SafeAreaProvider>
+        </ServicesContext>
+    );
+}

@@ -1,0 +1,3 @@
+export function BackgroundTasks(): null {
+    return null;
+}

@@ -1,0 +1,20 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useMemo, type ReactElement } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { BottomBar } from './BottomBar';
+
+/** The five tabs. On a phone the bottom bar takes the bottom safe area. */
+export function TabsLayout(): ReactElement {
+    const isTablet = useIsTablet();
+    const insets = useSafeAreaInsets();
+    const screenInsets = useMemo(() => (isTablet ? insets : { ...insets, bottom: 0 }), [insets, isTablet]);
+    return (
+        <>
+            <SafeAreaInsetsContext value={screenInsets}>
+                <Tabs tabBar={() => null} screenOptions={{ headerShown: false }} />
+            </SafeAreaInsetsContext>
+            {!isTablet && <BottomBar />}
+        </>
+    );
+}

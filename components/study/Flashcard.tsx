@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CARD_STATE_LABELS } from '../../constants/labels';
+import { useCatalog } from '../../hooks/useContent';
+import { useProgress } from '../../hooks/useStudyData';
+import { getObjective } from '../../lib/content/lookups';
+import type { Card } from '../../lib/content/types';
+import { getStateName } from '../../lib/scheduling/scheduler';
+import { AcronymList } from '../question/AcronymList';
+import { QuestionPrompt } from '../question/QuestionPrompt';
+import { Badge } from '../ui/Badge';
+import { Divider } from '../ui/Divider';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+interface FlashcardProps {
+    card: Card;
+    isRevealed: boolean;
+}
+
+/** The text of a card. The objective's title can give the answer away, so it waits for the reveal too. */
+export function Flashcard({ card, isRevealed }: FlashcardProps): ReactElement {
+    const objective = getObjective(useCatalog(), card.objectiveId);
+    const stateName = getStateName(useProgress().cardStates.get(card.id));
+    return (
+        <>
+            <View style={layout.row}>
+                {/* One line, so that the prompt does not move on reveal. */}
+                <Text variant="caption" tone="neutral" numberOfLines={1} style={layout.fill}>
+                    {isRevealed ? `${objective.id} · ${objective.title}` : objective.id}
+                </Text>
+                <Badge {...CARD_STATE_LABELS[stateName]} />
+            </View>
+            <QuestionPrompt question={card} />
+            {isRevealed && (
+                <>
+                    <Divider />
+                    <Text variant="title" tone="accent" testID="answer">
+                        {card.answer}
+                    </Text>
+                    <Text variant="reading">{card.explanation}</Text>
+                    <AcronymList glossaryIndexes={card.glossaryIndexes} />
+                </>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,78 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Coffee from 'lucide-react-native/icons/coffee';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { useStudyData } from '../../hooks/useStudyData';
+import { formatDuration } from '../../lib/format/durations';
+import { formatCount, formatNumber, formatPercent } from '../../lib/format/numbers';
+import type { ReviewLog } from '../../lib/journal/entries';
+import { getCaughtUpMessage } from '../../lib/study/caughtUpMessage';
+import { buildSessionQueue } from '../../lib/study/sessionQueue';
+import { computeSessionTotals } from '../../lib/study/sessionTotals';
+import type { StudyScope } from '../../lib/study/studyData';
+import { navigateBack } from '../shell/navigation';
+import { Button } from '../ui/Button';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
+import { Metric, MetricRow } from '../ui/Metric';
+import { Panel } from '../ui/Panel';
+import { Screen } from '../ui/Screen';
+import { StatusMessage } from '../ui/StatusMessage';
+
+interface StudySummaryProps {
+    scope: StudyScope;
+    logs: readonly ReviewLog[];
+    onContinue(): void;
+    onUndo(): void;
+    children: ReactNode;
+}
+
+/** The end of a session. It offers Continue whenever cards are due, also when they fall due while it is open. */
+export function StudySummary({ scope, logs, onContinue, onUndo, children }: StudySummaryProps): ReactElement {
+    const data = useStudyData();
+    const readyCount = buildSessionQueue(data, scope, logs).length;
+    const totals = computeSessionTotals(logs);
+    const footer = (
+        <DoubleTapGuard>
+            {totals && <Button variant="text" label="Undo last grade" onPress={onUndo} />}
+            {readyCount > 0 && <Button variant="outlined" label="Continue" onPress={onContinue} />}
+            <Button label="Finish" onPress={navigateBack} />
+        </DoubleTapGuard>
+    );
+    return (
+        <Screen footer={footer}>
+            <View style={styles.center}>
+                {readyCount === 0 ? (
+                    <StatusMessage
+                        icon={CircleCheck}
+                        tone="positive"
+                        headingLevel={1}
+                        title="All caught up"
+                        message={getCaughtUpMessage(data, scope)}
+                    />
+                ) : (
+                    <StatusMessage
+                        icon={Coffee}
+                        headingLevel={1}
+                        title="Session summary"
+                        message={`${formatCount(readyCount, 'card is', 'cards are')} ready when you are.`}
+                    />
+                )}
+                {totals && (
+                    <Panel>
+                        <MetricRow>
+                            <Metric value={formatNumber(totals.cardCount)} label="Cards reviewed" />
+                            <Metric value={formatPercent(totals.accuracy)} label="Accuracy" />
+                            <Metric value={formatDuration(totals.durationMs)} label="Time spent" />
+                        </MetricRow>
+                    </Panel>
+                )}
+                {children}
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    center: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md },
+});

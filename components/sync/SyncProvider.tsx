@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+interface SyncProviderProps {
+    children: ReactNode;
+}
+
+export function SyncProvider({ children }: SyncProviderProps): ReactNode {
+    return children;
+}

@@ -1,0 +1,16 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { FileService } from '../../lib/files/fileService';
+
+export const browserFiles: FileService = {
+    shareFile: async ({ name, mimeType, text }) => {
+        const link = document.createElement('a');
+        link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+        link.download = name;
+        link.click();
+        URL.revokeObjectURL(link.href);
+    },
+    pickFile: async () => {
+        const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+        return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+    },
+};

@@ -1,0 +1,21 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { FileService } from '../../lib/files/fileService';
+
+export const nativeFiles: FileService = {
+    shareFile: async ({ name, mimeType, text }) => {
+        const file = new File(Paths.cache, name);
+        file.create({ overwrite: true });
+        file.write(text);
+        await shareAsync(file.uri, { mimeType });
+    },
+    pickFile: async () => {
+        const asset = (await getDocumentAsync()).assets?.[0];
+        if (!asset) {
+            return null;
+        }
+        const file = new File(asset.uri);
+        return { name: asset.name, sizeBytes: file.size, readText: () => file.text() };
+    },
+};

@@ -1,0 +1,15 @@
+import type { Services } from '../../lib/services';
+import { commonServices } from '../commonServices';
+import { nativeFiles } from './files';
+import { nativeNotifications } from './notifications';
+import { nativeStorage, nativeStorageLock } from './storage';
+
+export function createNativeServices(): Services {
+    return {
+        ...commonServices,
+        storage: nativeStorage,
+        storageLock: nativeStorageLock,
+        notifications: nativeNotifications,
+        files: nativeFiles,
+    };
+}
