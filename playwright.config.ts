@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './scripts/chromium';
+
+export default defineConfig({
+    testDir: 'test/browser',
+    testMatch: '**/*.spec.ts',
+    fullyParallel: true,
+    forbidOnly: Boolean(process.env.CI),
+    timeout: 120_000,
+    expect: { timeout: 15_000 },
+    reporter: 'list',
+    use: {
+        launchOptions: getChromiumLaunchOptions(),
+        viewport: { width: 390, height: 844 },
+        locale: 'en-US',
+        timezoneId: 'UTC',
+        actionTimeout: 20_000,
+        screenshot: 'only-on-failure',
+    },
+});

@@ -1,0 +1,76 @@
+import { expect } from '@playwright/test';
+import { DEV_STATE_KEY } from '../../../dev/devStateKey';
+import { INERT_PAGE_PATH, readBrowserStorage, writeBrowserStorage } from '../../../scripts/browserStorage';
+import { bank } from '../../support/builtContent';
+import { createMemoryStorage } from '../../support/memoryStorage';
+import { createSeededValues } from '../../support/seedStore';
+import { TEST_START_TIME } from '../../support/testClock';
+import { openTestStore } from '../../support/testStore';
+
+/**
+ * Opens the app at `path` with the data of `createSeededValues(options)` and a running clock that starts at `now`.
+ * `devState` sets the local store's behavior.
+ */
+export async function launchApp(page, { path = '/', now = TEST_START_TIME, devState = {}, ...options } = {}) {
+    await page.clock.install({ time: now });
+    await page.goto(INERT_PAGE_PATH);
+    await writeBrowserStorage(page, await createSeededValues({ now, ...options }));
+    await setDevState(page, { isOwned: options.pro ?? false, ...devState });
+    await page.goto(path);
+}
+
+/** Takes effect at the next page load. */
+export async function setDevState(page, devState) {
+    await page.evaluate(([key, value]) => localStorage.setItem(key, value), [DEV_STATE_KEY, JSON.stringify(devState)]);
+}
+
+/** Opens a copy of what the app has saved. */
+export async function readSavedStore(page) {
+    const { store } = await openTestStore({ storage: createMemoryStorage(await readBrowserStorage(page)) });
+    return store;
+}
+
+export function getButton(page, name) {
+    return page.getByRole('button', { name, exact: true });
+}
+
+export function getHeading(page, name) {
+    return page.getByRole('heading', { name, exact: true });
+}
+
+export async function openTab(page, name) {
+    await page.getByRole('tab', { name }).click();
+}
+
+/** The bank's card whose prompt is on screen. */
+export async function getShownCard(page) {
+    const prompt = await page.getByTestId('prompt').filter({ visible: true }).textContent();
+    return bank.cards.find((card) => card.prompt === prompt);
+}
+
+export function getGradeButton(page, gradeLabel) {
+    return page.getByRole('button', { name: new RegExp(`^${gradeLabel},`) });
+}
+
+/** Reveals and grades the flashcard on screen, waits until the grade is saved, and returns the card. */
+export async function gradeShownCard(page, gradeLabel) {
+    const card = await getShownCard(page);
+    await getButton(page, 'Show answer').click();
+    await getGradeButton(page, gradeLabel).click();
+    await expect(page.getByTestId('answer')).toBeHidden();
+    return card;
+}
+
+/** Multiplies every font size, as the system's text size setting does on a phone. Call it before `launchApp`. */
+export async function scaleText(page, factor) {
+    await page.addInitScript((scale) => {
+        const { insertRule } = CSSStyleSheet.prototype;
+        CSSStyleSheet.prototype.insertRule = function (rule, index) {
+            const scaledRule = rule.replace(
+                /(font-size|line-height):([\d.]+)px/g,
+                (_, name, size) => `${name}:${size * scale}px`,
+            );
+            return insertRule.call(this, scaledRule, index);
+        };
+    }, factor);
+}

@@ -1,0 +1,38 @@
+import { generateSampleHistory } from '../../dev/sampleHistory';
+import { updateRecord } from '../../lib/journal/userStore';
+import { ENTITLEMENT_RECORD } from '../../lib/purchase/entitlement';
+import { getUnlockedCards } from '../../lib/purchase/locks';
+import { getStudyTime } from '../../lib/scheduling/studyDay';
+import { updateSettings } from '../../lib/settings/settings';
+import { bank } from './builtContent';
+import { createTestClock, TEST_START_TIME } from './testClock';
+import { flushWrites, openTestStore } from './testStore';
+
+/**
+ * The stored values of an onboarded user at `now`, with `reviewCount` sample reviews.
+ * `prepare({ store, clock })` adds anything else through the real store.
+ */
+export async function createSeededValues({
+    now = TEST_START_TIME,
+    settings = {},
+    pro = false,
+    reviewCount = 0,
+    seed = 1,
+    prepare = async (_context) => {},
+} = {}) {
+    const { store, storage, clock } = await openTestStore({ clock: createTestClock(now) });
+    await updateSettings(store, { onboarded: true, ...settings });
+    if (pro) {
+        await updateRecord(store, ENTITLEMENT_RECORD, () => ({ pro, verifiedAt: now, source: 'purchase' }));
+    }
+    const logs = generateSampleHistory({
+        cards: getUnlockedCards(bank, pro),
+        reviewCount,
+        time: getStudyTime(clock),
+        seed,
+    });
+    await store.runWrite((writer) => writer.appendEntries(logs));
+    await prepare({ store, clock });
+    await flushWrites(store);
+    return storage.values;
+}
