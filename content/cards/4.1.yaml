@@ -242,6 +242,7 @@
       note: The password would still travel to the router over Telnet first.
     - option: Narrow the list of admin hosts
       note: Sessions from the remaining hosts would be just as readable.
+  source: NIST SP 800-82 Rev. 3, section 6.2.10
 
 - id: router-acl-blocks-ntp
   topic: Hardening targets > Routers
@@ -266,12 +267,12 @@
   answer: Reserved for the few tasks that require it
   explanation: Daily work should use named identities with limited roles, so that actions are traceable and mistakes are contained. Any root sign-in should raise an alert.
   wrong:
-    - option: Shared among the senior administrators
-      note: Nobody could then tell who did what.
-    - option: Given access keys for use in automation scripts
+    - option: Assigned to the lead administrator's daily work
+      note: Constant use gives the most dangerous credential the most exposure.
+    - option: Reserved for automation, through access keys
       note: One leaked key would hand over the entire account.
-    - option: Used for all changes to keep one audit trail
-      note: Constant use exposes the most dangerous credential the most.
+    - option: Used for every change to users and roles
+      note: A named administrator role can do that and shows who made each change.
   source: NIST SP 800-53 Rev. 5, AC-6(2)
 
 - id: bucket-policy-any-principal
@@ -321,16 +322,17 @@
 - id: one-role-per-server
   topic: Hardening targets > Servers
   kind: concept
-  prompt: Why does server hardening guidance say to keep a public website and a domain controller on separate servers, even when one machine could handle both?
-  answer: A flaw in one role would expose the other
-  explanation: Everything on a server shares the fate of its most exposed service. One role per server also lets each run fewer packages and open fewer ports.
+  prompt: Which server hardening practice is being ignored when a fully patched domain controller also hosts the public website?
+  answer: One primary role per machine
+  explanation: Everything on a server shares the fate of its most exposed service, so a web exploit here would reach every domain credential. A single-purpose server also runs fewer packages and opens fewer ports.
   wrong:
-    - option: The two roles listen on the same ports
-      note: Web and directory services use different ports.
-    - option: A server can hold only one certificate
-      note: A server can hold as many as it needs.
-    - option: Two servers need fewer patches than one
-      note: A second operating system adds patching work.
+    - option: Separation of duties among staff
+      note: That divides a sensitive task between people, not services between hosts.
+    - option: Removal of unused services
+      note: Both services are in use; the fault is that they share a host.
+    - option: A unique admin password per host
+      note: That stops one stolen password from opening other machines, and only one machine is involved.
+  source: NIST SP 800-53 Rev. 5, CM-7
 
 - id: ics-patch-in-planned-outage
   topic: Hardening targets > ICS/SCADA
@@ -361,7 +363,7 @@
       note: The connections would be encrypted but just as direct.
     - option: Read-only database accounts for the analysts
       note: Their PCs would still send packets into the control network.
-  source: NIST SP 800-82 Rev. 3, section 5.2.3.1
+  source: NIST SP 800-82 Rev. 3, section 5.4.1
 
 - id: embedded-secure-boot
   topic: Hardening targets > Embedded systems
@@ -377,6 +379,7 @@
       note: That hides the firmware's contents instead of checking who signed it.
     - option: Watchdog timer
       note: That restarts a device that has hung.
+  source: NIST SP 800-53 Rev. 5, SI-7(9)
 
 - id: embedded-debug-port-left-on
   topic: Hardening targets > Embedded systems
@@ -405,6 +408,7 @@
       note: That checks code at startup, and this damage happens at run time.
     - option: Code signing
       note: Authentic code can still contain an overflow.
+  source: NIST SP 800-53 Rev. 5, SC-39
 
 - id: iot-camera-upnp-opens-port
   topic: Hardening targets > IoT devices
@@ -419,6 +423,7 @@
       note: That gives the router a stable name and opens no ports.
     - option: Stateful inspection
       note: Turning that off would remove protection, not add it.
+  source: NIST SP 800-41 Rev. 1, section 2.2.2
 
 - id: iot-first-step-default-credentials
   topic: Hardening targets > IoT devices
@@ -450,6 +455,7 @@
       note: That tries to break into a network that already exists.
     - option: Port scan
       note: That probes hosts for services and measures no radio signals.
+  source: NIST SP 800-82 Rev. 3, section 6.2.9
 
 - id: survey-overlapping-channels
   topic: Wireless devices > Installation considerations > Site surveys
@@ -463,12 +469,12 @@
   answer: "1, 6 and 11"
   explanation: Channels in this band are only 5 MHz apart, while each signal is about 20 MHz wide. Only three fit in the US band without overlapping.
   wrong:
-    - option: "1, 2 and 3"
-      note: Consecutive channels overlap almost entirely.
+    - option: "3, 8 and 13"
+      note: The spacing is wide enough, but US equipment normally stops at channel 11.
     - option: "3, 6 and 9"
       note: A spacing of 15 MHz is still narrower than the signal.
-    - option: "7, 9 and 11"
-      note: Channels two apart share about half their width.
+    - option: "2, 9 and 11"
+      note: Channels 9 and 11 share about half their width.
 
 - id: heat-map-shows-coverage
   topic: Wireless devices > Installation considerations > Heat maps
@@ -577,8 +583,8 @@
       note: That protects everything as one unit and separates nothing.
     - option: Remote factory reset
       note: That would erase the personal content as well.
-    - option: Carrier unlocking
-      note: That frees a phone to use another mobile network.
+    - option: Per-app VPN
+      note: That separates work apps' traffic, not the data that they store.
   source: NIST SP 800-124 Rev. 2, section 4.2.7
 
 - id: byod-vdi-no-local-data
@@ -618,7 +624,7 @@
   core: true
   prompt: Which mobile deployment model is defined by letting each employee select a device from a short list of models that IT has approved?
   answer: CYOD
-  explanation: Choose your own device gives people some say while keeping the range small enough to test, patch and support. The company usually buys and manages the device.
+  explanation: "Choose your own device gives people some say while keeping the range small enough to test, patch and support. The approved list is the defining feature: the company often buys the device, though NIST describes the employee buying it."
   wrong:
     - option: BYOD
       note: That accepts whichever device the employee already has.
@@ -626,6 +632,7 @@
       note: That is defined by allowing personal use, with or without a choice.
     - option: COBO
       note: That is defined by forbidding personal use.
+  source: NIST SP 800-124 Rev. 2, section 5.1.3.3
 
 - id: tethering-bypasses-network-controls
   topic: Mobile solutions > Connection methods > Cellular
@@ -645,16 +652,16 @@
 - id: disable-2g-fake-base-station
   topic: Mobile solutions > Connection methods > Cellular
   kind: concept
-  prompt: Why does mobile hardening guidance recommend turning off 2G support on phones?
-  answer: "2G phones cannot verify the tower"
+  prompt: Mobile hardening guidance recommends turning off 2G support on phones. Which attack is that mainly meant to counter?
+  answer: Interception by a fake cell tower
   explanation: In 2G, only the subscriber is authenticated, so a fake base station can force a downgrade and intercept calls and texts. Later generations authenticate the network as well.
   wrong:
-    - option: "2G shares its band with Wi-Fi"
-      note: It uses licensed cellular spectrum.
-    - option: "2G turns off storage encryption"
-      note: The radio in use has no effect on stored data.
-    - option: "2G never checks the SIM card"
-      note: The network does check the subscriber; the gap is in the other direction.
+    - option: Number theft by SIM swapping
+      note: That deceives the carrier's staff and works whatever radios the phone uses.
+    - option: Credential theft by smishing
+      note: Deceptive texts also arrive over 4G and 5G.
+    - option: Eavesdropping by an evil twin
+      note: That imitates a Wi-Fi network, which no cellular setting affects.
 
 - id: public-wifi-always-on-vpn
   topic: Mobile solutions > Connection methods > Wi-Fi
@@ -686,6 +693,7 @@
       note: That lets others connect to the phone, the reverse of what happened.
     - option: Background app refresh
       note: Apps use a connection once it exists but do not choose the network.
+  source: NIST SP 800-153, section 2.1.2
 
 - id: bluetooth-non-discoverable
   topic: Mobile solutions > Connection methods > Bluetooth
@@ -843,6 +851,7 @@
       note: The RADIUS service received and parsed the request.
     - option: The wireless channel
       note: Users got far enough for a request to be sent.
+  source: RFC 4949, "Remote Authentication Dial-In User Service"
 
 - id: wpa2-ccmp-uses-aes
   topic: Wireless security settings > Cryptographic protocols
@@ -919,8 +928,8 @@
       note: That is a broken cipher scheme and involves no PIN.
     - option: SAE
       note: That is the WPA3 handshake, designed to resist guessing.
-    - option: NAT
-      note: That translates addresses and has no part in joining.
+    - option: PSK
+      note: That is the shared passphrase method itself, and a long one resists guessing.
 
 - id: validate-input-with-allow-list
   topic: Application security > Input validation
@@ -1091,6 +1100,6 @@
       note: It inspects wired traffic, hears no radio and contains nothing.
     - option: HIPS
       note: It defends only the host that it runs on.
-    - option: WAF
-      note: It filters requests to a web application.
+    - option: WIDS
+      note: It would hear and report the access point but leave containment to people.
   source: NIST SP 800-94, section 5

@@ -1,9 +1,9 @@
 summary: This objective is about choosing a network control and putting it where it can work. Ask what each device can see, and what happens when it fails.
 sections:
   - heading: Zones and placement
-    body: Group systems by trust and filter between the groups. Public servers go in a screened subnet, and their databases go further in. An inline device can block traffic; one fed by a tap or mirror port sees only a copy. When an inline device breaks, it either fails open and passes everything, or fails closed and passes nothing.
+    body: Group systems by trust and filter between the groups. Public servers go in a screened subnet, a buffer between the internet and the internal network, and their databases go further in. An inline device can block traffic; one fed by a tap or mirror port sees only a copy. When an inline device breaks, it either fails open and passes everything, or fails closed and passes nothing.
   - heading: Appliances
-    body: An IDS alerts and an IPS blocks, using signatures for known attacks or anomalies for new ones. A forward proxy acts for your users, and a reverse proxy for your servers. A load balancer spreads requests across servers that pass its health checks. A jump server is the one route that administrators take into a protected zone.
+    body: An intrusion detection system (IDS) alerts and an intrusion prevention system (IPS) blocks, using signatures for known attacks or anomalies for new ones. A forward proxy acts for your users, and a reverse proxy for your servers. A load balancer spreads requests across servers that pass its health checks. A jump server is the one route that administrators take into a protected zone.
   - heading: Getting onto the network
     body: With 802.1X, a switch port stays closed until the device proves its identity. The device is the supplicant, the switch is the authenticator, and a RADIUS server decides. EAP carries the proof. EAP-TLS uses certificates on both sides, while PEAP protects a password inside a tunnel.
   - heading: Crossing untrusted networks
