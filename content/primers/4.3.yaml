@@ -7,7 +7,7 @@ sections:
   - heading: Deciding what matters
     body: Confirm each finding first. A CVE identifier names the flaw, and CVSS rates its severity from 0 to 10, with High starting at 7.0 and Critical at 9.0. Severity is not risk. Ask whether attackers can reach the system, whether they are exploiting the flaw, and what a failure would do to your organization. CVSS environmental metrics capture such local facts. Exposure factor is the percentage of an asset's value that one event would destroy, and risk tolerance sets how long a finding may stay open.
   - heading: Responding and proving it
-    body: A patch removes the flaw, and is tested in staging first. When you cannot patch, segment the system or add a compensating control, such as a WAF rule, and have the risk owner approve an exception with an expiry date. Insurance moves part of the cost and fixes nothing. Rescan before closing a ticket. Report details to engineers and an executive summary to leaders.
+    body: A patch removes the flaw, and is tested in staging first. When you cannot patch, segment the system or add a compensating control, such as a WAF rule, and have the risk owner approve an exception with an expiration date. Insurance moves part of the cost and fixes nothing. Rescan before closing a ticket. Report details to engineers and an executive summary to leaders.
 contrasts:
   - heading: Which kind of result?
     terms:

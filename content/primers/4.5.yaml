@@ -1,7 +1,7 @@
 summary: This objective is about adjusting the defenses that an enterprise already owns. Expect to read rules, choose ports and match a tool to a gap.
 sections:
   - heading: Firewalls and sensors
-    body: Rules are read from the top, and the first match wins, so specific rules go above general ones. Whatever matches nothing meets the implicit deny. Public servers belong in a screened subnet. An IDS or IPS uses signatures for known attacks and anomaly detection for new ones, and needs TLS inspection to see inside encrypted traffic.
+    body: Rules are read from the top, and the first match wins, so specific rules go above general ones. Traffic that matches no rule is dropped, which is called implicit deny. Public servers belong in a screened subnet, firewalled from both the internet and the LAN. An IDS alerts, and an IPS can also block. Both use signatures for known attacks and departures from a baseline for new ones, and need TLS inspection to see inside encrypted traffic.
   - heading: Secure protocols
     body: Learn each cleartext protocol with its replacement. Telnet (23) gives way to SSH (22), HTTP (80) to HTTPS (443), and FTP (20 and 21) to SFTP (22) or FTPS (990 when implicit). LDAP moves from 389 to 636, IMAP from 143 to 993, and POP3 from 110 to 995. Servers relay mail on 25, while clients submit it on 587 or 465. Keep SMB (445), RDP (3389) and databases (1433, 3306) off the internet. SRTP protects calls, and DNSSEC signs DNS records.
   - heading: Filtering web and mail
