@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { use, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import type { Bank, Catalog } from '../lib/content/types';
 import type { LazyResource } from '../lib/util/lazyResource';
@@ -9,7 +9,9 @@ export function useCatalog(): Catalog {
 
 /** Suspends until `resource` has loaded. A failed load reaches the error screen. */
 export function useResource<Value>(resource: LazyResource<Value>): Value {
-    return resource.getValue() ?? use(resource.load());
+    // Read once: a render that has suspended must call `use` again when React resumes it.
+    const [loadedValue] = useState(resource.getValue);
+    return loadedValue ?? use(resource.load());
 }
 
 export function useBank(): Bank {
