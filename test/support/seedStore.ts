@@ -1,10 +1,9 @@
 import { generateSampleHistory } from '../../dev/sampleHistory';
-import { updateRecord } from '../../lib/journal/userStore';
-import { ENTITLEMENT_RECORD } from '../../lib/purchase/entitlement';
 import { getUnlockedCards } from '../../lib/purchase/locks';
 import { getStudyTime } from '../../lib/scheduling/studyDay';
 import { updateSettings } from '../../lib/settings/settings';
 import { bank } from './builtContent';
+import { setEntitlement } from './testCatalog';
 import { createTestClock, TEST_START_TIME } from './testClock';
 import { flushWrites, openTestStore } from './testStore';
 
@@ -23,7 +22,7 @@ export async function createSeededValues({
     const { store, storage, clock } = await openTestStore({ clock: createTestClock(now) });
     await updateSettings(store, { onboarded: true, ...settings });
     if (pro) {
-        await updateRecord(store, ENTITLEMENT_RECORD, () => ({ pro, verifiedAt: now, source: 'purchase' }));
+        await setEntitlement(store, true);
     }
     const logs = generateSampleHistory({
         cards: getUnlockedCards(bank, pro),

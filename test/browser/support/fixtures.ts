@@ -6,6 +6,7 @@ export { expect };
 /** Serves the dev export, and fails a test in which the page throws. */
 export const test = base.extend({
     appServer: [
+        // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
         async ({}, provide) => {
             const server = await startStaticServer('dev/dist');
             await provide(server);

@@ -1,0 +1,80 @@
+import { INERT_PAGE_PATH, readBrowserStorage, writeBrowserStorage } from '../../scripts/browserStorage';
+import { createSeededValues } from '../support/seedStore';
+import { getButton, getGradeButton, getHeading, gradeShownCard, launchApp, readSavedStore } from './support/appDriver';
+import { expect, test } from './support/fixtures';
+
+/** Makes an IndexedDB method throw until the page sets `globalThis.isStorageRepaired`. */
+function failObjectStoreMethod(methodName) {
+    const original = IDBObjectStore.prototype[methodName];
+    IDBObjectStore.prototype[methodName] = function (...args) {
+        if (!globalThis.isStorageRepaired) {
+            throw new DOMException('Injected storage failure', 'QuotaExceededError');
+        }
+        return original.apply(this, args);
+    };
+}
+
+async function launchWithStoredValue(page, key, value) {
+    const values = (await createSeededValues({ reviewCount: 600 })).set(key, value);
+    await page.goto(INERT_PAGE_PATH);
+    await writeBrowserStorage(page, values);
+    await page.goto('/');
+    return values;
+}
+
+test('a failed grade is shown and can be repeated', async ({ page }) => {
+    await launchApp(page, { path: '/study' });
+    await getButton(page, 'Show answer').click();
+    await page.evaluate(failObjectStoreMethod, 'put');
+    await getGradeButton(page, 'Good').click();
+    await expect(page.getByRole('alert')).toContainText('Your grade was not saved');
+
+    await page.evaluate(() => (globalThis.isStorageRepaired = true));
+    await getGradeButton(page, 'Good').click();
+    await expect(getButton(page, 'Show answer')).toBeVisible();
+    expect(await (await readSavedStore(page)).readEntries()).toHaveLength(1);
+});
+
+test('a failed read is shown, and a retry opens the progress', async ({ page }) => {
+    await page.addInitScript(failObjectStoreMethod, 'get');
+    await launchApp(page, { reviewCount: 120 });
+    await expect(getHeading(page, 'Your progress could not be opened')).toBeVisible();
+    await page.evaluate(() => (globalThis.isStorageRepaired = true));
+    await getButton(page, 'Try again').click();
+    await expect(page.getByLabel('Streak: 3 days')).toBeVisible();
+});
+
+test('a corrupt older chunk is reported and can be set aside', async ({ page }) => {
+    await launchWithStoredValue(page, 'journal/0', 'corrupt text');
+    await getButton(page, 'Set it aside and continue').click();
+    await expect(getHeading(page, 'Today')).toBeVisible();
+    expect(await (await readSavedStore(page)).readEntries()).toHaveLength(350);
+});
+
+test('data in a newer format is left alone', async ({ page }) => {
+    const values = await launchWithStoredValue(page, 'format-version', '2');
+    await expect(getHeading(page, 'Update Saltdeck to continue')).toBeVisible();
+    expect(await readBrowserStorage(page)).toEqual(values);
+});
+
+test('a second tab waits, then takes over with the first tab’s progress', async ({ page, context }) => {
+    await launchApp(page, { path: '/study' });
+    await expect(getButton(page, 'Show answer')).toBeVisible();
+    const secondTab = await context.newPage();
+    await secondTab.goto('/');
+    await expect(getHeading(secondTab, 'Saltdeck is open in another tab')).toBeVisible();
+
+    await gradeShownCard(page, 'Good');
+    await page.close();
+    await expect(secondTab.getByLabel('Streak: 1 day')).toBeVisible();
+});
+
+test('cards that fail to load show the error screen, and a retry recovers', async ({ page }) => {
+    await page.route('**/bank-*.js', (route) => route.abort());
+    await launchApp(page, { path: '/study' });
+    await expect(getHeading(page, 'Something went wrong')).toBeVisible();
+    await page.unroute('**/bank-*.js');
+    await getButton(page, 'Try again').click();
+    await getButton(page, 'Study').click();
+    await expect(getButton(page, 'Show answer')).toBeVisible();
+});

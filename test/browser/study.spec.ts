@@ -1,0 +1,167 @@
+import { GOOD } from '../../lib/scheduling/grade';
+import { DAY_MS, MINUTE_MS } from '../../lib/util/time';
+import { bank } from '../support/builtContent';
+import { TEST_START_TIME } from '../support/testClock';
+import { gradeCard } from '../support/testStore';
+import {
+    getButton,
+    getGradeButton,
+    getHeading,
+    getShownCard,
+    gradeShownCard,
+    launchApp,
+    readSavedStore,
+} from './support/appDriver';
+import { expect, test } from './support/fixtures';
+
+async function readCardState(page, cardId) {
+    return (await readSavedStore(page)).getProgress().cardStates.get(cardId);
+}
+
+test('Good on a new card schedules it 10 minutes ahead as learning', async ({ page }) => {
+    await launchApp(page);
+    await getButton(page, 'Study').click();
+    const card = await gradeShownCard(page, 'Good');
+
+    const cardState = await readCardState(page, card.id);
+    expect(cardState.state).toBe('learning');
+    expect(cardState.due - cardState.lastReview).toBe(10 * MINUTE_MS);
+});
+
+test('Good on a card with stability 10 saves the interval of 10 days or more that the button showed', async ({
+    page,
+}) => {
+    const cardId = bank.cards[0].id;
+    await launchApp(page, {
+        path: '/study',
+        prepare: async ({ store, clock }) => {
+            clock.advanceBy(-15 * DAY_MS);
+            await gradeCard(store, cardId, GOOD);
+            clock.advanceBy(2 * DAY_MS);
+            await gradeCard(store, cardId, GOOD);
+            expect(Math.floor(store.getProgress().cardStates.get(cardId).stability)).toBe(10);
+        },
+    });
+    await getButton(page, 'Show answer').click();
+    const shownDays = parseInt(await getGradeButton(page, 'Good').innerText());
+    await getGradeButton(page, 'Good').click();
+    await expect(getButton(page, 'Show answer')).toBeVisible();
+
+    expect(shownDays).toBeGreaterThanOrEqual(10);
+    expect(Math.ceil(((await readCardState(page, cardId)).due - TEST_START_TIME) / DAY_MS)).toBe(shownDays);
+});
+
+test('a limit of 5 serves five distinct new cards, then "All caught up"', async ({ page }) => {
+    await launchApp(page, { settings: { newPerDay: 5 } });
+    await getButton(page, 'Study').click();
+    const cardIds = new Set();
+    for (let index = 0; index < 5; index++) {
+        cardIds.add((await gradeShownCard(page, 'Good')).id);
+    }
+
+    expect(cardIds.size).toBe(5);
+    await expect(getHeading(page, 'All caught up')).toBeVisible();
+    await getButton(page, 'Finish').click();
+    await expect(getHeading(page, 'Today')).toBeVisible();
+    await expect(page.getByText(/^5 cards return in (9|10) minutes/)).toBeVisible();
+});
+
+test('the first review of the day extends the streak', async ({ page }) => {
+    await launchApp(page, { reviewCount: 120 });
+    await expect(page.getByLabel('Streak: 3 days')).toBeVisible();
+    await getButton(page, 'Study').click();
+    await gradeShownCard(page, 'Good');
+    await getButton(page, 'Done').click();
+    await getButton(page, 'Finish').click();
+    await expect(page.getByLabel('Streak: 4 days')).toBeVisible();
+});
+
+test('the summary shows cards, accuracy and time', async ({ page }) => {
+    await launchApp(page, { path: '/study' });
+    await gradeShownCard(page, 'Good');
+    await gradeShownCard(page, 'Again');
+    await getButton(page, 'Done').click();
+    await expect(page.getByLabel('Cards reviewed: 2')).toBeVisible();
+    await expect(page.getByLabel('Accuracy: 50%')).toBeVisible();
+    await expect(page.getByLabel(/^Time spent: \d+ sec/)).toBeVisible();
+});
+
+test('the summary offers Continue once a card returns', async ({ page }) => {
+    await launchApp(page, { path: '/study', settings: { newPerDay: 1 } });
+    const card = await gradeShownCard(page, 'Good');
+    await expect(getButton(page, 'Continue')).toBeHidden();
+    await page.clock.fastForward(11 * MINUTE_MS);
+    await getButton(page, 'Continue').click();
+    expect(await getShownCard(page)).toBe(card);
+});
+
+test('undo from the summary restores the allowance and the streak', async ({ page }) => {
+    await launchApp(page, { settings: { newPerDay: 1 } });
+    await getButton(page, 'Study').click();
+    const card = await gradeShownCard(page, 'Easy');
+    await getButton(page, 'Undo last grade').click();
+    expect(await getShownCard(page)).toBe(card);
+    await getButton(page, 'Done').click();
+    await expect(getHeading(page, '1 new card ready')).toBeVisible();
+    await expect(page.getByLabel('Streak: 0 days')).toBeVisible();
+});
+
+test('a grade is still there the next day', async ({ page }) => {
+    await launchApp(page, { path: '/study' });
+    await gradeShownCard(page, 'Good');
+    await page.clock.setSystemTime(TEST_START_TIME + DAY_MS);
+    await page.goto('/');
+    await expect(getHeading(page, '1 card due')).toBeVisible();
+});
+
+test('Home shows cards that fall due at 04:00 without being touched', async ({ page }) => {
+    await launchApp(page, {
+        now: Date.parse('2027-03-03T03:59:00Z'),
+        settings: { newPerDay: 0 },
+        prepare: async ({ store, clock }) => {
+            clock.timestamp = TEST_START_TIME;
+            for (const { id } of bank.cards.slice(0, 7)) {
+                await gradeCard(store, id, GOOD);
+                await gradeCard(store, id, GOOD);
+            }
+        },
+    });
+    await expect(getHeading(page, 'All caught up')).toBeVisible();
+    await page.clock.fastForward(2 * MINUTE_MS);
+    await expect(getHeading(page, '7 cards due')).toBeVisible();
+});
+
+test('a revealed card keeps its intervals through the background', async ({ page }) => {
+    const setVisibility = (value) =>
+        page.evaluate((visibilityState) => {
+            Object.defineProperty(document, 'visibilityState', { value: visibilityState, configurable: true });
+            document.dispatchEvent(new Event('visibilitychange'));
+        }, value);
+    await launchApp(page, { path: '/study' });
+    const card = await getShownCard(page);
+    await getButton(page, 'Show answer').click();
+    await setVisibility('hidden');
+    await setVisibility('visible');
+    await page.clock.fastForward(MINUTE_MS);
+
+    await expect(page.getByTestId('answer')).toHaveText(card.answer);
+    await getButton(page, 'Hard, 6 minutes').click();
+    await expect(getButton(page, 'Show answer')).toBeVisible();
+    const cardState = await readCardState(page, card.id);
+    expect(cardState.due - cardState.lastReview).toBe(6 * MINUTE_MS);
+});
+
+test('a typed address gives a free user no locked card', async ({ page }) => {
+    await launchApp(page, { path: `/study?cards=${bank.cards.at(-1).id}` });
+    await expect(page.getByText('There are no cards to study here')).toBeVisible();
+    await page.goto('/study?objective=3.1');
+    await expect(getHeading(page, 'Domain 3 is locked')).toBeVisible();
+});
+
+for (const path of ['/nowhere', '/study?objective=9.9']) {
+    test(`${path} shows the not-found screen, which leads Home`, async ({ page }) => {
+        await launchApp(page, { path });
+        await getButton(page, 'Go to Home').click();
+        await expect(getHeading(page, 'Today')).toBeVisible();
+    });
+}
