@@ -14,6 +14,8 @@ const VERDICTS = {
     incorrect: { tone: 'negative', icon: X, label: 'Your answer, incorrect' },
 } as const;
 
+export type Verdict = keyof typeof VERDICTS;
+
 interface AnswerOptionProps extends Omit<TouchableProps, 'children'> {
     text: string;
     isSelected?: boolean;
@@ -38,7 +40,7 @@ interface ExplainedOptionProps {
     text: string;
     note: string;
     /** Undefined for a wrong option that the user did not choose. */
-    verdict?: keyof typeof VERDICTS;
+    verdict?: Verdict;
 }
 
 /** An option after the answer is locked, with the reason that it is right or wrong. */
