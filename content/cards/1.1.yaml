@@ -78,6 +78,7 @@
       note: Setting direction is the job of managerial controls.
     - option: It keeps intruders away from equipment
       note: Barriers around equipment make up the physical category.
+  source: NIST SP 800-39, Appendix B
 
 - id: classify-manual-log-review
   topic: Categories > Operational
@@ -92,6 +93,7 @@
       note: The analyst only looks for trouble and repairs nothing.
     - option: Technical and detective
       note: A system produced the log, but the review itself is done by a person.
+  source: NIST SP 800-39, Appendix B
 
 - id: physical-category-defined
   topic: Categories > Physical
@@ -115,12 +117,12 @@
   answer: Physical and preventive
   explanation: The cage is a tangible barrier, and it stops even a tenant who is determined to try. A control that actually blocks the act is preventive, whatever it may also discourage.
   wrong:
-    - option: Physical and detective
-      note: The cage raises no alarm and keeps no record of attempts.
-    - option: Technical and detective
-      note: That describes something like an IDS watching the tenant network.
-    - option: Technical and corrective
-      note: That describes something like software restoring a damaged server.
+    - option: Physical and deterrent
+      note: The cage may put some people off, but its main job is to stop those who try.
+    - option: Technical and preventive
+      note: Steel and a lock do the blocking here, with no system logic involved.
+    - option: Technical and deterrent
+      note: That describes a warning shown by a system, such as a sign-in banner.
   source: RFC 4949, "physical security"
 
 - id: preventive-type-defined
@@ -137,7 +139,7 @@
       note: Detection reports the action but lets it succeed.
     - option: Corrective
       note: Correction begins only once the action has done its damage.
-  source: NIST SP 800-221, section 3.3.2
+  source: NIST SP 800-221, section 3.5
 
 - id: control-types-incident-timeline
   topic: Control types > Preventive
@@ -152,7 +154,7 @@
       note: Nobody can repair an incident that has not yet been noticed.
     - option: Detective, corrective, preventive
       note: Blocking is the first line of defense rather than the last.
-  source: NIST SP 800-221, section 3.3.2
+  source: NIST SP 800-221, section 3.5
 
 - id: sensor-moved-inline-type-change
   topic: Control types > Preventive
@@ -168,7 +170,7 @@
       note: Attackers could not see the old alerts, so those discouraged nobody.
     - option: From deterrent to corrective
       note: The sensor warned off nobody before and restores nothing now.
-  source: NIST SP 800-221, section 3.3.2
+  source: NIST SP 800-221, section 3.5
 
 - id: deterrent-must-be-noticed
   topic: Control types > Deterrent
@@ -183,7 +185,7 @@
       note: A hidden sensor detects just as well as a visible one.
     - option: Directive
       note: Directives guide people who are willing to follow the rules.
-  source: NIST SP 800-221, section 3.3.2
+  source: NIST SP 800-221, section 3.5
 
 - id: dummy-cameras-control-type
   topic: Control types > Deterrent
@@ -199,7 +201,7 @@
       note: A thief who ignores the housings meets no obstacle.
     - option: Corrective
       note: The housings do nothing to recover stolen goods.
-  source: NIST SP 800-221, section 3.3.2
+  source: NIST SP 800-221, section 3.5
 
 - id: prosecution-banner-control-type
   topic: Control types > Deterrent
@@ -219,7 +221,7 @@
       note: The text talks about tracing but observes nothing itself.
     - option: Preventive
       note: Anyone can read the warning and still try a password.
-  source: NIST SP 800-221, section 3.3.2
+  source: NIST SP 800-221, section 3.5
 
 - id: detective-type-defined
   topic: Control types > Detective
@@ -235,7 +237,7 @@
       note: An intruder is not discouraged by monitoring that stays out of sight.
     - option: Directive
       note: None of the three tells anyone how to behave.
-  source: NIST SP 800-221, section 3.3.2
+  source: NIST SP 800-221, section 3.5
 
 - id: eight-month-breach-missing-type
   topic: Control types > Detective
@@ -250,7 +252,7 @@
       note: Faster cleanup helps only after somebody knows about the intrusion.
     - option: Deterrent
       note: Warnings tell the company nothing about who ignored them.
-  source: NIST SP 800-221, section 3.3.2
+  source: NIST SP 800-221, section 3.5
 
 - id: corrective-type-purpose
   topic: Control types > Corrective
@@ -265,7 +267,7 @@
       note: A substitute safeguard is a compensating control.
     - option: To tell staff what behavior is expected of them
       note: Stating expected behavior is what directive controls do.
-  source: NIST SP 800-221, section 3.3.2
+  source: NIST SP 800-221, section 3.5
 
 - id: restore-after-ransomware-type
   topic: Control types > Corrective
@@ -281,7 +283,7 @@
       note: The team knew of the attack before the restore began.
     - option: Directive
       note: A recovery procedure would be directive, but the restore is the repair itself.
-  source: NIST SP 800-221, section 3.3.2
+  source: NIST SP 800-221, section 3.5
 
 - id: classify-edr-automatic-rollback
   topic: Control types > Corrective
@@ -294,9 +296,9 @@
       note: The files had already been altered when the feature ran.
     - option: Operational and preventive
       note: That would be staff doing something in advance, such as vetting software.
-    - option: Operational and detective
-      note: That would be an analyst searching the laptop for signs of malware.
-  source: NIST SP 800-221, section 3.3.2
+    - option: Operational and corrective
+      note: That would be a technician restoring the files by hand.
+  source: NIST SP 800-221, section 3.5
 
 - id: compensating-when-appropriate
   topic: Control types > Compensating

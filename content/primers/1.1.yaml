@@ -30,4 +30,4 @@ contrasts:
       - term: Operational
         cue: People doing it, day after day.
 sources:
-  - NIST SP 800-221, section 3.3.2
+  - NIST SP 800-221, section 3.5

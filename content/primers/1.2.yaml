@@ -9,7 +9,7 @@ sections:
   - heading: Physical security
     body: Fences delay people, bollards stop vehicles, and an access control vestibule admits one person at a time through interlocked doors. Badges log entries, cameras show who really entered, lighting helps them see, and guards bring judgment. Infrared sensors notice heat and pressure sensors notice weight. Microwave sensors read reflected radio waves, and ultrasonic sensors read reflected sound.
   - heading: Deception
-    body: A decoy has no legitimate use, so almost any contact with it is worth investigating. The four kinds differ mainly in size.
+    body: A decoy has no legitimate use, so almost any contact with it is worth investigating. The four kinds differ in what they imitate. Keep decoy hosts away from production, because they are meant to be broken into.
 contrasts:
   - heading: Which zero trust component?
     terms:

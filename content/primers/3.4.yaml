@@ -1,4 +1,4 @@
-summary: Resilience keeps a service running when something fails, and recovery brings it back when that is not enough. The right design is the cheapest one that meets the limits on downtime (RTO) and data loss (RPO).
+summary: Resilience keeps a service running when something fails, and recovery brings it back when that is not enough. The right design is the cheapest one that meets the limits on downtime (recovery time objective, RTO) and data loss (recovery point objective, RPO).
 sections:
   - heading: Removing single points of failure
     body: A load balancer spreads requests over independent servers, while a cluster's nodes cooperate as one system and fail over to each other. Duplicates can still share a weakness. Geographic dispersion answers a regional disaster, platform diversity answers a common bug, and multi-cloud answers a provider's outage. For power, a UPS covers the first minutes and a generator covers the days after.
