@@ -30,3 +30,11 @@ export function computeAddedAt(store: UserStore): number {
     const { resetAt } = store.getRecord(SYNC_STATE_RECORD);
     return Math.max(estimateServerTime(store), (resetAt ?? 0) + 1);
 }
+
+export function isDroppedByReset(entry: { addedAt: number }, resetAt: number | null): boolean {
+    return resetAt !== null && entry.addedAt <= resetAt;
+}
+
+export function selectLatestReset(left: number | null, right: number | null): number | null {
+    return left === null || right === null ? (left ?? right) : Math.max(left, right);
+}
