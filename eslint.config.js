@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 
 const UI_DIRECTORIES = ['app', 'components', 'constants', 'contexts', 'hooks'];
 const TOOLING_DIRECTORIES = ['bench', 'dev', 'scripts', 'test'];
-const SHIPPED_PATHS = [...UI_DIRECTORIES, 'lib', 'platform', 'server', 'index.ts', 'start.tsx'];
+const SHIPPED_PATHS = [...UI_DIRECTORIES, 'lib', 'platform', 'server', 'index.ts', 'routes.ts', 'start.tsx'];
 const DOM_GLOBALS = ['window', 'document', 'navigator', 'localStorage', 'indexedDB', 'location', 'Notification'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 

@@ -6,17 +6,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { AppProviders } from './components/shell/AppProviders';
 import { createStoreLoader } from './lib/journal/storeLoader';
 import type { Services } from './lib/services';
+import { routeContext } from './routes';
 
 /** Registers the app with `services`. `overlay` is drawn above every screen, inside the providers. */
 export function startApp(services: Services, overlay?: ReactNode): void {
     void preventAutoHideAsync();
     const storeLoader = createStoreLoader(services);
-    const routes = require.context('./app');
 
     function App(): ReactElement {
         return (
             <AppProviders services={services} storeLoader={storeLoader}>
-                <ExpoRoot context={routes} />
+                <ExpoRoot context={routeContext} />
                 {overlay}
             </AppProviders>
         );

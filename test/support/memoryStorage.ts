@@ -1,19 +1,27 @@
-/** An in-memory KeyValueStore. Tests inject faults by replacing `beforeRead` or `beforeWrite` with a throwing hook. */
-export function createMemoryStorage(values = new Map<string, string>()) {
-    const storage = {
+import type { KeyValueStore } from '../../lib/storage/keyValueStore';
+
+/** Tests inject faults by replacing `beforeRead` or `beforeWrite` with a throwing hook. */
+export interface MemoryStorage extends KeyValueStore {
+    values: Map<string, string>;
+    beforeRead(key: string): void;
+    beforeWrite(key: string, value: string | null): void;
+}
+
+export function createMemoryStorage(values = new Map<string, string>()): MemoryStorage {
+    const storage: MemoryStorage = {
         values,
-        beforeRead: (_key: string) => {},
-        beforeWrite: (_key: string, _value: string | null) => {},
+        beforeRead: () => {},
+        beforeWrite: () => {},
         getAllKeys: async () => [...values.keys()],
-        getItem: async (key: string) => {
+        getItem: async (key) => {
             storage.beforeRead(key);
             return values.get(key) ?? null;
         },
-        setItem: async (key: string, value: string) => {
+        setItem: async (key, value) => {
             storage.beforeWrite(key, value);
             values.set(key, value);
         },
-        removeItem: async (key: string) => {
+        removeItem: async (key) => {
             storage.beforeWrite(key, null);
             values.delete(key);
         },

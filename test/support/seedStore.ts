@@ -17,7 +17,7 @@ export async function createSeededValues({
     pro = false,
     reviewCount = 0,
     seed = 1,
-    prepare = async (_context) => {},
+    prepare = async (_context: Awaited<ReturnType<typeof openTestStore>>) => {},
 } = {}) {
     const { store, storage, clock } = await openTestStore({ clock: createTestClock(now) });
     await updateSettings(store, { onboarded: true, ...settings });
@@ -31,7 +31,7 @@ export async function createSeededValues({
         seed,
     });
     await store.runWrite((writer) => writer.appendEntries(logs));
-    await prepare({ store, clock });
+    await prepare({ store, storage, clock });
     await flushWrites(store);
     return storage.values;
 }

@@ -1,4 +1,4 @@
-import { updateRecord } from '../../lib/journal/userStore';
+import { updateRecord, type UserStore } from '../../lib/journal/userStore';
 import { ENTITLEMENT_RECORD } from '../../lib/purchase/entitlement';
 
 /** A small catalog: domain 1 is free, domain 2 is not. Card ids read "<objective>/<index>". */
@@ -23,6 +23,10 @@ export function createTestCatalog(cardsPerObjective = 5) {
     };
 }
 
-export function setEntitlement(store, pro) {
-    return updateRecord(store, ENTITLEMENT_RECORD, () => ({ pro, verifiedAt: store.clock.now(), source: 'purchase' }));
+export function setEntitlement(store: UserStore, pro: boolean) {
+    return updateRecord(store, ENTITLEMENT_RECORD, () => ({
+        pro,
+        verifiedAt: store.clock.now(),
+        source: 'purchase' as const,
+    }));
 }

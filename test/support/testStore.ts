@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { recordReview } from '../../lib/journal/actions';
-import { openUserStore } from '../../lib/journal/userStore';
+import { openUserStore, type UserStore } from '../../lib/journal/userStore';
+import type { Grade } from '../../lib/scheduling/grade';
 import { createMemoryStorage } from './memoryStorage';
 import { createTestClock } from './testClock';
 
@@ -10,10 +11,10 @@ export async function openTestStore({ storage = createMemoryStorage(), clock = c
 }
 
 /** Resolves when every queued write, the snapshot included, has finished. */
-export async function flushWrites(store) {
+export async function flushWrites(store: UserStore) {
     await store.runWrite(async () => {});
 }
 
-export function gradeCard(store, cardId, grade) {
+export function gradeCard(store: UserStore, cardId: string, grade: Grade) {
     return recordReview(store, { cardId, grade, mode: 'flash', durationMs: 5000 });
 }

@@ -1,0 +1,2 @@
+/** Every file in app/ is a route. */
+export const routeContext = require.context('./app');
