@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../components/shell/NotFoundScreen';
+export { PaywallScreen as default } from '../components/paywall/PaywallScreen';
