@@ -7,6 +7,13 @@ export const MAX_REPORT_NOTE_LENGTH = 500;
 
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
+export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
+    wrong: 'Wrong',
+    ambiguous: 'Ambiguous',
+    typo: 'Typo',
+    other: 'Other',
+};
+
 export interface CardReport {
     id: string;
     cardId: string;

@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { useReportDraft } from '../../hooks/useReportDraft';
+import type { Card } from '../../lib/content/types';
+import { ReportSheetContent } from '../reports/ReportSheetContent';
+import { Sheet } from '../ui/Sheet';
+import { CardActions } from './CardActions';
+
+interface CardMenuSheetProps {
+    card: Card;
+    onClose(): void;
+}
+
+/** A card's actions. The report form replaces them in the same sheet. */
+export function CardMenuSheet({ card, onClose }: CardMenuSheetProps): ReactElement {
+    const [isReporting, setIsReporting] = useState(false);
+    const draft = useReportDraft(card, onClose);
+    return (
+        <Sheet title={isReporting ? 'Report card' : 'Card options'} onClose={draft.requestClose}>
+            {isReporting ? (
+                <ReportSheetContent card={card} draft={draft} onClose={onClose} />
+            ) : (
+                <CardActions card={card} onReport={() => setIsReporting(true)} onClose={onClose} />
+            )}
+        </Sheet>
+    );
+}
