@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../components/shell/NotFoundScreen';
+export { ExamScreen as default } from '../../components/exam/ExamScreen';

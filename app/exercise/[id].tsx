@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../components/shell/NotFoundScreen';
+export { ExerciseScreen as default } from '../../components/exercise/ExerciseScreen';

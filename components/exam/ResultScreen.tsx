@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, type ReactElement } from 'react';
+import { useProgress } from '../../hooks/useStudyData';
+import { findExamResult } from '../../lib/exam/examResults';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { Banner } from '../ui/Banner';
+import { Screen } from '../ui/Screen';
+import { TitleBar } from '../ui/TitleBar';
+import { ResultSummary } from './ResultSummary';
+import { ReviewLinks } from './ReviewLinks';
+import { ScoreBreakdown } from './ScoreBreakdown';
+import { WeakObjectivesPanel } from './WeakObjectivesPanel';
+
+/** The scores of one result. It holds no question text, so it needs no exam file and no unlock. */
+export function ResultScreen(): ReactElement {
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const result = findExamResult(useProgress(), id);
+    const isAfterFirstPaint = useDeferredValue(true, false);
+    if (!result) {
+        return <NotFoundScreen />;
+    }
+    return (
+        <Screen header={<TitleBar title={result.formTitle} />}>
+            {result.timedOut && <Banner tone="caution" message="Time ran out, so your answers were submitted." />}
+            <ResultSummary result={result} />
+            <ReviewLinks result={result} />
+            <WeakObjectivesPanel answers={result.answers} />
+            {isAfterFirstPaint && <ScoreBreakdown answers={result.answers} />}
+        </Screen>
+    );
+}

@@ -1,0 +1,58 @@
+import { expect } from '@playwright/test';
+import { listFieldGroups } from '../../../lib/exam/blanks';
+import { getAnswerKey } from '../../../lib/exam/scoring';
+import { readBuiltContent } from '../../support/builtContent';
+import { getButton } from './appDriver';
+
+const forms = readBuiltContent('exams');
+
+export const freeForm = forms.find((form) => form.free);
+export const paidForm = forms.find((form) => !form.free);
+export const exercises = readBuiltContent('exercises');
+
+export function getPrompt(page) {
+    return page.getByTestId('prompt').filter({ visible: true });
+}
+
+export function getOption(page, item, optionIndex) {
+    return item.type === 'choice'
+        ? page.getByRole('radio', { name: item.options[optionIndex], exact: true })
+        : page.getByRole('checkbox', { name: item.options[optionIndex].text, exact: true });
+}
+
+/** Enters `response` for the untouched item on screen. `activate` presses one control. */
+export async function answerItem(page, item, { response = getAnswerKey(item), activate = clickControl } = {}) {
+    for (const value of response) {
+        if (item.type === 'order') {
+            await activate(getButton(page, `Not placed: ${item.steps[value].text}`));
+        } else if (item.type === 'choice' || item.type === 'select') {
+            await activate(getOption(page, item, value));
+        } else {
+            await fillOpenBlank(page, item, response, activate);
+        }
+    }
+}
+
+/** Moves the focus to `control` with Tab, then presses Enter. */
+export async function activateByKeyboard(control) {
+    const { keyboard } = control.page();
+    await expect(async () => {
+        await keyboard.press('Tab');
+        expect(await control.evaluate((element) => element.matches(':focus'))).toBe(true);
+    }).toPass({ intervals: [0], timeout: 20_000 });
+    await keyboard.press('Enter');
+}
+
+function clickControl(control) {
+    return control.click();
+}
+
+async function fillOpenBlank(page, item, response, activate) {
+    const name = await page.getByRole('radiogroup').getAttribute('aria-label');
+    const blank = listFieldGroups(item, 0)
+        .flatMap(({ title, fields }) => fields.filter(({ label }) => name === (title ? `${title}, ${label}` : label)))
+        .at(0);
+    const options = page.getByRole('radiogroup', { name, exact: true });
+    await activate(options.getByRole('radio', { name: blank.options[response[blank.blankIndex]], exact: true }));
+    await expect(options).toBeHidden();
+}
