@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 /** Reads a file that `npm run content` has built. */
-export function readBuiltContent(name) {
+export function readBuiltContent(name: string) {
     return JSON.parse(readFileSync(`assets/content/${name}.json`, 'utf8'));
 }
 
