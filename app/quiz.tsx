@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../components/shell/NotFoundScreen';
+export { QuizScreen as default } from '../components/quiz/QuizScreen';

@@ -1,5 +1,5 @@
-import { getObjectiveCards } from '../content/lookups';
-import type { CardSummary, Objective } from '../content/types';
+import { getDomainObjectives, getObjectiveCards } from '../content/lookups';
+import type { CardSummary, Catalog, Objective } from '../content/types';
 import type { Progress } from '../journal/progress';
 import { isObjectiveUnlocked } from '../purchase/locks';
 import { AGAIN } from '../scheduling/grade';
@@ -37,6 +37,16 @@ export function getObjectiveMastery({ catalog, progress, time }: StudyData, obje
         mastery: computeMastery(progress, cards, time.now),
         missedCount: cards.filter((card) => progress.cardStates.get(card.id)?.lastGrade === AGAIN).length,
     };
+}
+
+/** The same formula over all of the domain's cards. */
+export function getDomainMastery({ catalog, progress, time }: StudyData, domainId: string): number | null {
+    const cards = getDomainObjectives(catalog, domainId).flatMap(({ id }) => getObjectiveCards(catalog, id));
+    return computeMastery(progress, cards, time.now);
+}
+
+export function isObjectiveStarted(catalog: Catalog, progress: Progress, objectiveId: string): boolean {
+    return getObjectiveCards(catalog, objectiveId).some((card) => progress.cardStates.has(card.id));
 }
 
 /** The unlocked objectives, weakest first, with those not yet started at the end. */
