@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../components/shell/NotFoundScreen';
+export { PrimerScreen as default } from '../../components/guides/PrimerScreen';

@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
-import { formatPercent } from '../../lib/format/numbers';
 import type { ObjectiveMastery } from '../../lib/insights/mastery';
 import { openObjective } from '../shell/navigation';
 import { Badge } from '../ui/Badge';
@@ -11,6 +10,7 @@ import { layout } from '../ui/layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { MasteryValue } from './MasteryValue';
 
 interface ObjectiveRowProps extends ObjectiveMastery {
     dueCount?: number;
@@ -24,13 +24,7 @@ export function ObjectiveRow({ objective, mastery, missedCount, dueCount = 0 }: 
                 <View style={layout.wrappingRow}>
                     <Text variant="label" style={styles.title}>{`${objective.id} ${objective.title}`}</Text>
                     {dueCount > 0 && <Badge tone="positive" label={`${dueCount} due`} />}
-                    {mastery === null ? (
-                        <Text variant="caption" tone="neutral">
-                            Not started
-                        </Text>
-                    ) : (
-                        <Text variant="action">{formatPercent(mastery)}</Text>
-                    )}
+                    <MasteryValue mastery={mastery} variant="action" />
                 </View>
                 {missedCount > 0 && <Text variant="caption" tone="neutral">{`${missedCount} missed last time`}</Text>}
                 <ProgressBar ratio={mastery ?? 0} />

@@ -14,6 +14,7 @@ import { IconButton } from '../ui/IconButton';
 import { KeyboardShortcuts } from '../ui/KeyboardShortcuts';
 import { Screen } from '../ui/Screen';
 import { SessionBar } from '../ui/SessionBar';
+import { FirstCardPrimerLink } from './FirstCardPrimerLink';
 import { Flashcard } from './Flashcard';
 import { GradeBar, RevealButton } from './GradeBar';
 import { RemainingCounts } from './RemainingCounts';
@@ -54,6 +55,7 @@ export function StudySessionView({ scope }: StudySessionViewProps): ReactElement
         );
     }
 
+    const card = getCard(bank, cardId);
     const cardKey = `${logs.length}/${cardId}`;
     const header = (
         <SessionBar
@@ -83,8 +85,9 @@ export function StudySessionView({ scope }: StudySessionViewProps): ReactElement
     return (
         <Screen scrolls={false} header={header} footer={footer}>
             <SwipeableCard key={cardKey} isRevealed={isRevealed} onReveal={session.revealAnswer} onGrade={gradeCard}>
-                <Flashcard card={getCard(bank, cardId)} isRevealed={isRevealed} />
+                <Flashcard card={card} isRevealed={isRevealed} />
             </SwipeableCard>
+            <FirstCardPrimerLink objectiveId={card.objectiveId} />
             {shortcuts}
         </Screen>
     );

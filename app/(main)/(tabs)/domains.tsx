@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../components/shell/NotFoundScreen';
+export { DomainsScreen as default } from '../../../components/domains/DomainsScreen';

@@ -1,0 +1,1 @@
+export { ObjectiveScreen as default } from '../../../components/domains/ObjectiveScreen';

@@ -1,0 +1,49 @@
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { useBank } from '../../hooks/useContent';
+import { getObjective } from '../../lib/content/lookups';
+import { formatCount } from '../../lib/format/numbers';
+import { CardRow } from '../cards/CardRow';
+import { ObjectiveExercises } from '../exam/ObjectiveExercises';
+import { layout } from '../ui/layout';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { TitleBar } from '../ui/TitleBar';
+import { ObjectivePanel } from './ObjectivePanel';
+
+const INITIAL_ROW_COUNT = 4;
+
+interface ObjectiveDetailProps {
+    objectiveId: string;
+}
+
+export function ObjectiveDetail({ objectiveId }: ObjectiveDetailProps): ReactElement {
+    const bank = useBank();
+    const objective = getObjective(bank, objectiveId);
+    const cards = useMemo(() => bank.cards.filter((card) => card.objectiveId === objectiveId), [bank, objectiveId]);
+    const listHeader = (
+        <View style={layout.stack}>
+            <ObjectivePanel objective={objective} />
+            <ObjectiveExercises objectiveId={objectiveId} />
+            <Text variant="tag" tone="neutral" headingLevel={2} style={styles.listHeading}>
+                {formatCount(cards.length, 'card')}
+            </Text>
+        </View>
+    );
+    return (
+        <Screen scrolls={false} header={<TitleBar title={`${objective.id} ${objective.title}`} />}>
+            <FlatList
+                data={cards}
+                keyExtractor={(card) => card.id}
+                renderItem={({ item }) => <CardRow card={item} />}
+                initialNumToRender={INITIAL_ROW_COUNT}
+                ListHeaderComponent={listHeader}
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    listHeading: { padding: SPACE.xs, paddingBottom: SPACE.sm },
+});
