@@ -1,5 +1,11 @@
 import type { Progress } from '../journal/progress';
 import type { StudyDay } from '../scheduling/studyDay';
+import { createRange } from '../util/collections';
+
+const DAYS_PER_WEEK = 7;
+
+/** 1970-01-05. */
+const FIRST_MONDAY: StudyDay = 4;
 
 /** Consecutive study days up to today, or up to yesterday while today has no review. */
 export function countStreakDays({ activityByDay }: Progress, today: StudyDay): number {
@@ -9,4 +15,15 @@ export function countStreakDays({ activityByDay }: Progress, today: StudyDay): n
         dayCount++;
     }
     return dayCount;
+}
+
+export function countLongestStreakDays(progress: Progress): number {
+    const streakEndDays = [...progress.activityByDay.keys()].filter((day) => !progress.activityByDay.has(day + 1));
+    return Math.max(0, ...streakEndDays.map((day) => countStreakDays(progress, day)));
+}
+
+/** The week that contains `day`, from Monday to Sunday. */
+export function getWeekDays(day: StudyDay): StudyDay[] {
+    const monday = day - ((day - FIRST_MONDAY) % DAYS_PER_WEEK);
+    return createRange(DAYS_PER_WEEK).map((offset) => monday + offset);
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../components/shell/NotFoundScreen';
+export { ProgressScreen as default } from '../../../components/progress/ProgressScreen';

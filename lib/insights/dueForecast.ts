@@ -1,0 +1,26 @@
+import type { CardState } from '../scheduling/scheduler';
+import { getStudyDay, type StudyDay, type StudyTime } from '../scheduling/studyDay';
+import { getSeenCards } from '../study/queue';
+import type { StudyData } from '../study/studyData';
+import { createRange, groupBy } from '../util/collections';
+import type { DailyCount } from './recentActivity';
+
+export const FORECAST_DAY_COUNT = 7;
+
+/** The active cards that fall due on each study day from today. Today includes overdue cards. */
+export function computeDueForecast(data: StudyData): DailyCount[] {
+    const cardsByDay = groupBy(getSeenCards(data), ({ cardState }) => getDueDay(cardState, data.time));
+    return createRange(FORECAST_DAY_COUNT)
+        .map((offset) => data.time.today + offset)
+        .map((day) => ({ day, count: cardsByDay.get(day)?.length ?? 0 }));
+}
+
+function getDueDay(cardState: CardState, time: StudyTime): StudyDay {
+    if (cardState.due <= time.now) {
+        return time.today;
+    }
+    // A review card's `due` is 04:00 in the offset of its last log. After DST ends, that is 03:00: the day before.
+    return cardState.state === 'review'
+        ? Math.max(time.today, cardState.lastStudyDay + cardState.scheduledDays)
+        : getStudyDay(cardState.due, time.utcOffsetMinutes);
+}
