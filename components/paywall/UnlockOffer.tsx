@@ -24,9 +24,9 @@ export function UnlockOffer(): ReactElement {
     return (
         <>
             <View style={styles.summary}>
-                <Text variant="display">{`Study the other ${paidWeight}% of the exam`}</Text>
+                <Text variant="display">Study the whole exam</Text>
                 <Text variant="reading" tone="neutral">
-                    {`Pay once for ${paidCards}. There is no subscription.`}
+                    {`Pay once for ${paidCards}, covering the other ${paidWeight}% of the exam. There is no subscription.`}
                 </Text>
             </View>
             <RowGroup heading="Domains you unlock">

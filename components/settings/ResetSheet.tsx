@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useResetProgress } from '../../hooks/useResetProgress';
+import { Banner } from '../ui/Banner';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Input } from '../ui/Input';
+
+const CONFIRMATION_WORD = 'RESET';
+
+interface ResetSheetProps {
+    onClose(): void;
+}
+
+export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
+    const { resetsAllDevices, resetProgress } = useResetProgress();
+    const [typedText, setTypedText] = useState('');
+    const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
+
+    async function runReset(): Promise<void> {
+        setStatus('running');
+        try {
+            await resetProgress();
+            onClose();
+        } catch {
+            setStatus('failed');
+        }
+    }
+
+    function handleCancel(): void {
+        // A running reset cannot be stopped, so closing the sheet would wrongly suggest that it was.
+        if (status !== 'running') {
+            onClose();
+        }
+    }
+
+    return (
+        <ConfirmSheet
+            destructive
+            title="Reset progress?"
+            message="This deletes your reviews, streak, exam results, reports and settings. It cannot be undone. A purchase is kept."
+            confirmLabel={resetsAllDevices ? 'Reset every device' : 'Reset this device'}
+            confirmDisabled={typedText.trim() !== CONFIRMATION_WORD}
+            busy={status === 'running'}
+            onConfirm={runReset}
+            onCancel={handleCancel}
+        >
+            {resetsAllDevices && (
+                <Banner tone="caution" message="You are signed in, so every device on your account is reset." />
+            )}
+            <Input
+                label={`Type ${CONFIRMATION_WORD} to confirm`}
+                value={typedText}
+                onChangeText={setTypedText}
+                autoCapitalize="characters"
+                autoComplete="off"
+                autoCorrect={false}
+            />
+            {status === 'failed' && <Banner tone="negative" message="The reset did not finish. Try again." />}
+        </ConfirmSheet>
+    );
+}
