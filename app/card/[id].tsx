@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../components/shell/NotFoundScreen';
+export { CardDetailsScreen as default } from '../../components/cards/CardDetailsScreen';

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '../../constants/theme';
-import { usePalette } from '../../contexts/PaletteContext';
+import { useSurfaceColors } from '../../hooks/useSurfaceColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -18,11 +18,8 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
 
 /** A compact filter or choice. The touch target is taller than the pill. */
 export function Chip({ label, isSelected, role, trailingIcon, ...props }: ChipProps): ReactElement {
-    const palette = usePalette();
     const tone = isSelected ? 'accent' : undefined;
-    const colors = isSelected
-        ? { backgroundColor: palette.tint.accent, borderColor: palette.foreground.accent }
-        : { backgroundColor: palette.surface, borderColor: palette.hairline };
+    const colors = useSurfaceColors(tone);
     return (
         <Touchable
             role={role}

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../components/shell/NotFoundScreen';
+export { SearchScreen as default } from '../../../components/search/SearchScreen';

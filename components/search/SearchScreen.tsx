@@ -1,0 +1,52 @@
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useSearchResults } from '../../hooks/useSearchResults';
+import { NO_FILTERS } from '../../lib/search/cardFilters';
+import { isBlankQuery } from '../../lib/search/query';
+import { Banner } from '../ui/Banner';
+import { PageTitle } from '../ui/PageTitle';
+import { Screen } from '../ui/Screen';
+import { SegmentedPicker } from '../ui/SegmentedPicker';
+import { Spinner } from '../ui/Spinner';
+import { CardResults } from './CardResults';
+import { GlossaryResults } from './GlossaryResults';
+import { SearchField } from './SearchField';
+import { SEARCH_SCOPES, type SearchScope } from './searchScopes';
+
+export function SearchScreen(): ReactElement {
+    const [query, setQuery] = useState('');
+    const [scope, setScope] = useState<SearchScope>('cards');
+    const [filters, setFilters] = useState(NO_FILTERS);
+    // The field echoes each keystroke at once, and the memoized results follow in a background render.
+    const deferredQuery = useDeferredValue(query);
+    const { value: results, hasFailed, retryLoad } = useSearchResults(deferredQuery);
+
+    return (
+        <Screen scrolls={false}>
+            <PageTitle
+                title="Search"
+                trailing={
+                    <SegmentedPicker label="Search in" options={SEARCH_SCOPES} value={scope} onChange={setScope} />
+                }
+            />
+            <SearchField query={query} onChange={setQuery} />
+            {hasFailed && (
+                <Banner
+                    tone="negative"
+                    message="Search could not start."
+                    action={{ label: 'Try again', onPress: retryLoad }}
+                />
+            )}
+            {!results && !hasFailed && <Spinner />}
+            {results && scope === 'cards' && (
+                <CardResults
+                    results={results}
+                    hasQuery={!isBlankQuery(deferredQuery)}
+                    filters={filters}
+                    onChangeFilters={setFilters}
+                    onChangeScope={setScope}
+                />
+            )}
+            {results && scope === 'glossary' && <GlossaryResults results={results} onChangeScope={setScope} />}
+        </Screen>
+    );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement, Ref } from 'react';
+import { FlatList, Keyboard, StyleSheet, type FlatListProps } from 'react-native';
+import { SPACE } from '../../constants/theme';
+
+/** The visible screen plus one above and one below. A change of `data` redraws this whole window. */
+const WINDOW_SIZE_SCREENS = 3;
+
+interface PanelListProps<Item> extends FlatListProps<Item> {
+    ref?: Ref<FlatList>;
+}
+
+/** A long, virtualized list of panels, for a Screen with `scrolls={false}`. */
+export function PanelList<Item>(props: PanelListProps<Item>): ReactElement {
+    return (
+        <FlatList
+            windowSize={WINDOW_SIZE_SCREENS}
+            // A row's sheet is a React descendant of the list, which would otherwise take its first tap too.
+            keyboardShouldPersistTaps="handled"
+            onScrollBeginDrag={Keyboard.dismiss}
+            contentContainerStyle={styles.content}
+            {...props}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: SPACE.sm },
+});
