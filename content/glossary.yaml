@@ -8,6 +8,9 @@
 - acronym: AAA
   expansion: Authentication, Authorization, and Accounting
   meaning: Proving who you are, deciding what you may do and recording what you did.
+- acronym: ABAC
+  expansion: Attribute-based Access Control
+  meaning: Decides each request from attributes of the user, the resource, the action and the environment.
 - acronym: ACK
   expansion: Acknowledgment
   meaning: The TCP flag that confirms receipt and completes the three-way handshake.
@@ -198,6 +201,7 @@
 - acronym: CTM
   expansion: Counter Mode
   meaning: A mode that encrypts a running counter to make a keystream; usually written CTR.
+  aliases: [CTR]
 - acronym: CTO
   expansion: Chief Technology Officer
   meaning: The executive who leads technology strategy and product engineering.
@@ -402,6 +406,9 @@
 - acronym: HSM
   expansion: Hardware Security Module
   meaning: A tamper-resistant device that generates, stores and uses keys for many systems.
+- acronym: HSTS
+  expansion: HTTP Strict Transport Security
+  meaning: A response header that tells browsers to reach a site only over HTTPS.
 - acronym: HTML
   expansion: Hypertext Markup Language
   meaning: The markup that gives a web page its structure and content.

@@ -24,6 +24,7 @@
 - MITRE
 - MySQL
 - OpenID
+- OpenPGP
 - OpenSSL
 - WHOIS
 - ZIP
