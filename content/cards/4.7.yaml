@@ -125,20 +125,20 @@
     - option: Event correlation
       note: The event had already been detected and rated critical.
 
-- id: auto-disable-abused-for-dos
+- id: script-disables-dormant-accounts
   topic: Use cases of automation and scripting > Enabling/disabling services and access
   kind: concept
-  prompt: A script disables any account named in a suspicious sign-in alert, with no exceptions or limits. Which type of attack can an outsider mount simply by triggering those alerts on purpose?
-  answer: Denial of service
-  explanation: An automatic response can be turned against its owner to lock out staff or stop services. Limit how many accounts one run may disable, and require approval for critical ones.
+  prompt: A nightly script is to disable accounts that nobody uses any more. Which account attribute should it compare with the policy's limit?
+  answer: The time of the last sign-in
+  explanation: A dormant account can be misused for months because no owner is there to notice. Emergency accounts are idle by design, so the script needs a short, reviewed list of exclusions.
   wrong:
-    - option: Privilege escalation
-      note: The script only takes access away and grants none.
-    - option: Session hijacking
-      note: No session token is exposed by disabling an account.
-    - option: Credential replay
-      note: The outsider captures nothing that could be reused.
-  source: OWASP Authentication Cheat Sheet, "Account Lockout"
+    - option: The date it was created
+      note: An old account may be in use every day.
+    - option: The time of the last password change
+      note: An active user can keep one password for years.
+    - option: The number of failed sign-ins
+      note: That points to guessing and says nothing about disuse.
+  source: NIST SP 800-53 Rev. 5, AC-2(3)
 
 - id: vendor-access-expires-automatically
   topic: Use cases of automation and scripting > Enabling/disabling services and access

@@ -240,21 +240,21 @@
       note: That predates the job and covers no company rules.
   source: NIST SP 800-53 Rev. 5, PL-4
 
-- id: attestation-manager-certifies
+- id: acknowledge-again-after-revision
   topic: Compliance monitoring > Attestation and acknowledgement
   kind: concept
   core: true
-  prompt: What is the term for a responsible official's formal, signed declaration that compliance requirements are being met?
-  answer: Attestation
-  explanation: Signing puts personal accountability behind the claim, and a knowingly false statement can bring penalties. Signers therefore ask for evidence first.
+  prompt: Employees sign the AUP when they are hired and once a year. Which other event should make all of them acknowledge it again?
+  answer: A significant revision of its rules
+  explanation: A signature shows only that someone saw the version in force that day. Recording the version with each acknowledgment lets the organization prove who was told about a new rule.
   wrong:
-    - option: Acknowledgment
-      note: That confirms only that someone has read and understood a rule.
-    - option: Authorization
-      note: That grants permission for something to proceed.
-    - option: Accreditation
-      note: That is recognition conferred by an outside body.
-  source: NIST CSRC Glossary, "attestation" (ISO/IEC 17000:2020)
+    - option: The appointment of a new external auditor
+      note: An auditor samples the existing records and needs no new ones.
+    - option: A violation by one employee
+      note: That calls for action with that person, and the others' signatures still stand.
+    - option: The renewal of cyber insurance
+      note: That changes nothing about what employees agreed to.
+  source: NIST SP 800-53 Rev. 5, PL-4
 
 - id: external-monitoring-adds-independence
   topic: Compliance monitoring > Internal and external
@@ -572,19 +572,20 @@
       note: That hides values that have already been gathered.
   source: GDPR, Article 5(1)(c)
 
-- id: retention-suspended-by-legal-hold
+- id: anonymized-data-outside-gdpr
   topic: Privacy > Data inventory and retention
   kind: concept
-  prompt: What overrides a retention schedule and stops records from being destroyed when a lawsuit is expected?
-  answer: Legal hold
-  explanation: Once litigation is reasonably foreseeable, routine deletion of relevant records must pause. Destroying them, even on schedule, can bring court sanctions.
+  prompt: Customer records have reached the end of their retention period, but analysts want to keep the sales figures in them. Which treatment takes the records outside the GDPR altogether?
+  answer: Anonymization
+  explanation: Data that can no longer be tied to a person by any reasonably likely means is not personal data. Removing names is rarely enough, since a postal code and a birth date together can still single someone out.
   wrong:
-    - option: Chain of custody
-      note: That documents who has handled evidence after collection.
-    - option: Statute of limitations
-      note: That is the deadline for bringing a claim.
-    - option: Right to audit
-      note: That lets a customer inspect a vendor.
+    - option: Pseudonymization
+      note: The records can be linked back to people, so they remain personal data.
+    - option: Encryption
+      note: The company can still decrypt the records and identify everyone in them.
+    - option: Archiving
+      note: Moving records to other storage still counts as keeping them.
+  source: GDPR, Recital 26
 
 - id: right-to-be-forgotten-erasure
   topic: Privacy > Right to be forgotten

@@ -14,7 +14,7 @@ contrasts:
       - term: At rest
         cue: On storage, protected by disk, file or database encryption.
       - term: In transit
-        cue: Crossing a network, protected by TLS or IPsec.
+        cue: Crossing a network, protected by TLS or IPsec. The HSTS header keeps browsers on HTTPS.
       - term: In use
         cue: In memory being processed, protected by a secure enclave.
   - heading: Can the original come back?

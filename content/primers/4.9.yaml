@@ -7,7 +7,7 @@ sections:
   - heading: Summaries and context
     body: Vulnerability scans show which flaws were open at the time. Dashboards give a live overview, and automated reports give regular snapshots. Both point to where you should look, but the proof is in the underlying events.
   - heading: Reading an excerpt
-    body: Find the source, the target and the result, then ask what changes from line to line. One source trying many ports is a port scan. Many failures on one account followed by a success is a brute-force attack that worked. In a web log, ../ means directory traversal, and status 200 means that the server fulfilled the request. A document that launches PowerShell suggests a malicious macro, and a stream of long, random-looking subdomains suggests DNS tunneling. An IPS entry whose only action is an alert means that the traffic was not blocked.
+    body: Find the source, the target and the result, then ask what changes from line to line. One source trying many ports is a port scan. Many failures on one account followed by a success is a brute-force attack that worked. In a web log, a run of 404 responses means that someone is guessing paths, and status 200 means that the server fulfilled the request. An unknown program reading the memory of lsass.exe, the Windows sign-in process, is after credentials. A new account that joins the administrators overnight suggests a backdoor, and one switch port taking every address lease is DHCP starvation. An IPS entry whose only action is an alert means that the traffic was not blocked.
 contrasts:
   - heading: Which source answers it?
     terms:
