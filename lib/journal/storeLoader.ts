@@ -1,6 +1,8 @@
 import type { StorageLock } from '../storage/keyValueStore';
+import { SYNC_STATE_RECORD } from '../sync/syncState';
 import { createObservable, type Observable } from '../util/observable';
 import { quarantineValue } from './quarantine';
+import { finishReset } from './reset';
 import { openUserStore, type StoreDependencies, type UserStore } from './userStore';
 
 export type StoreStatus =
@@ -31,7 +33,11 @@ export function createStoreLoader(dependencies: StoreDependencies & { storageLoc
             if (corruptKey !== undefined) {
                 await quarantineValue(dependencies.storage, corruptKey);
             }
-            setStatus({ name: 'ready', store: await openUserStore(dependencies) });
+            const store = await openUserStore(dependencies);
+            if (store.getRecord(SYNC_STATE_RECORD).unfinishedReset) {
+                await store.runWrite((writer) => finishReset(store, writer));
+            }
+            setStatus({ name: 'ready', store });
         } catch (error) {
             setStatus({ name: 'failed', error });
         }

@@ -64,10 +64,15 @@ export function applySettingsChanges(store: UserStore, changes: SettingsChanges)
     if (editedFields.length === 0) {
         return next;
     }
-    const hasOwner = store.getRecord(SYNC_STATE_RECORD).ownerId !== null;
     return {
         ...next,
-        updatedAt: hasOwner ? Math.max(estimateServerTime(store), current.updatedAt + 1) : 0,
+        updatedAt: computeUpdatedAt(store),
         pendingFields: [...new Set([...current.pendingFields, ...editedFields])],
     };
+}
+
+/** The `updatedAt` of an edit made now. */
+export function computeUpdatedAt(store: UserStore): number {
+    const hasOwner = store.getRecord(SYNC_STATE_RECORD).ownerId !== null;
+    return hasOwner ? Math.max(estimateServerTime(store), store.getRecord(SETTINGS_RECORD).updatedAt + 1) : 0;
 }

@@ -1,3 +1,4 @@
+import type { UserStore } from '../journal/userStore';
 import type { Credentials } from './protocol/authMessages';
 import type { PullResponse, PushRequest, PushResponse } from './protocol/syncMessages';
 
@@ -16,4 +17,15 @@ export interface TokenStore {
     readToken(): Promise<string | null>;
     saveToken(token: string): Promise<void>;
     deleteToken(): Promise<void>;
+}
+
+export interface NetworkMonitor {
+    /** Calls `listener` when the device gains a connection. Returns the function that unsubscribes. */
+    subscribeToReconnect(listener: () => void): () => void;
+}
+
+export interface SyncDependencies {
+    store: UserStore;
+    service: SyncService;
+    tokenStore: TokenStore;
 }

@@ -13,6 +13,9 @@ export const MAX_PAYLOAD_DEPTH = 16;
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
+/** A device clock that is off by more than this gets a notice, and a change this large restamps the outbox. */
+export const MAX_CLOCK_ERROR_MS = 5 * MINUTE_MS;
+
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 

@@ -61,7 +61,7 @@ export type WireSettings = z.input<typeof settingsSchema>;
 export type PushRequest = z.input<typeof pushRequestSchema>;
 export type PushResponse = z.output<typeof pushResponseSchema>;
 export type PullResponse = z.input<typeof pullResponseSchema>;
-export type PulledPage = z.output<typeof pullResponseSchema>;
+export type ParsedPullResponse = z.output<typeof pullResponseSchema>;
 
 export function encodeSettings(settings: VersionedSettings): WireSettings {
     const { newPerDay, desiredRetention, reminderEnabled, reminderTime, examDate } = settings;

@@ -1,0 +1,14 @@
+import type { JournalEntry, SyncStatus } from '../journal/entries';
+import type { UserStore } from '../journal/userStore';
+import { mapSlices } from '../util/slices';
+
+const SCAN_SLICE_LENGTH = 20_000;
+
+/** The `pending` entries are the outbox. */
+export async function readEntriesWithStatus(store: UserStore, syncStatus: SyncStatus): Promise<JournalEntry[]> {
+    const slices = await mapSlices(await store.readEntries(), SCAN_SLICE_LENGTH, (entries) =>
+        entries.filter((entry) => entry.syncStatus === syncStatus),
+    );
+    // `concat` copies whole arrays, where `flat` visits each of 100,000 elements.
+    return ([] as JournalEntry[]).concat(...slices);
+}
