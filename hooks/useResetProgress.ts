@@ -1,5 +1,7 @@
+import { useContext, useSyncExternalStore } from 'react';
+import { SyncClientContext } from '../contexts/SyncClientContext';
 import { useUserStore } from '../contexts/UserStoreContext';
-import { resetProgress } from '../lib/journal/reset';
+import { resetProgress, willResetAllDevices } from '../lib/journal/reset';
 
 interface ResetControls {
     /** True when the reset also reaches the account's other devices. */
@@ -9,5 +11,11 @@ interface ResetControls {
 
 export function useResetProgress(): ResetControls {
     const store = useUserStore();
-    return { resetsAllDevices: false, resetProgress: () => resetProgress(store) };
+    const clientResource = useContext(SyncClientContext);
+    const resetsAllDevices = useSyncExternalStore(store.subscribe, () => willResetAllDevices(store));
+    return {
+        resetsAllDevices,
+        resetProgress: async () =>
+            resetsAllDevices && clientResource ? (await clientResource.load()).resetAllDevices() : resetProgress(store),
+    };
 }

@@ -4,6 +4,7 @@ import type { StoreDependencies } from './journal/userStore';
 import type { PurchaseService } from './purchase/purchaseService';
 import type { NotificationService } from './reminders/notificationService';
 import type { StorageLock } from './storage/keyValueStore';
+import type { SyncServices } from './sync/syncService';
 import type { RandomSource } from './util/random';
 
 /** Everything the app needs from outside. An entry point builds these and hands them to `startApp`. */
@@ -15,4 +16,6 @@ export interface Services extends StoreDependencies {
     files: FileService;
     /** Absent in a build without a store adapter. */
     purchases?: PurchaseService;
+    /** Absent in a build without a server address. */
+    sync?: SyncServices;
 }

@@ -7,7 +7,7 @@ import { MAX_BODY_BYTES } from '../lib/sync/protocol/limits';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../lib/util/time';
 import { deleteExpiredTokens } from './auth/accounts';
 import { deleteExpiredCodes } from './auth/codes';
-import { verifyAuthSecret } from './auth/hashes';
+import { verifyAuthSecret } from './auth/secrets';
 import { registerAccountRoutes, registerSignInRoutes, requireAuthentication } from './auth/routes';
 import type { Config } from './config';
 import type { ServerContext } from './context';

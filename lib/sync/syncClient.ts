@@ -1,7 +1,7 @@
 import { resetProgress } from '../journal/reset';
 import { SETTINGS_RECORD } from '../settings/settings';
 import { forgetOwner, requireToken, saveSignIn, saveSignOut, type SignInGrant } from './account';
-import { readEntriesWithStatus } from './outbox';
+import { countOutbox } from './outbox';
 import { codeSchema, credentialsSchema, emailSchema } from './protocol/authMessages';
 import { parseResponse } from './protocol/parseResponse';
 import { createSyncScheduler, type SyncScheduler } from './syncScheduler';
@@ -23,7 +23,7 @@ export interface SyncClient extends SyncScheduler {
     deleteAccount(): Promise<void>;
     /** Syncs only when an entry or a settings edit is waiting. */
     syncUnsentChanges(): Promise<void>;
-    resetProgress(): Promise<void>;
+    resetAllDevices(): Promise<void>;
 }
 
 export function createSyncClient(dependencies: SyncDependencies): SyncClient {
@@ -69,11 +69,13 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
         },
         syncUnsentChanges: async () => {
             const hasSettingsEdits = store.getRecord(SETTINGS_RECORD).pendingFields.length > 0;
-            if (hasSettingsEdits || (await readEntriesWithStatus(store, 'pending')).length > 0) {
+            // When the journal cannot be read, the sync runs and reports it.
+            const counts = await countOutbox(store).catch(() => null);
+            if (hasSettingsEdits || counts?.pending !== 0) {
                 await scheduler.requestSync();
             }
         },
-        resetProgress: async () => {
+        resetAllDevices: async () => {
             // The first sync refreshes the clock offset, which orders the reset against other devices' entries.
             await scheduler.requestSync();
             await resetProgress(store);

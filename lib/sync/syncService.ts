@@ -24,8 +24,12 @@ export interface NetworkMonitor {
     subscribeToReconnect(listener: () => void): () => void;
 }
 
-export interface SyncDependencies {
-    store: UserStore;
+export interface SyncServices {
     service: SyncService;
     tokenStore: TokenStore;
+    networkMonitor: NetworkMonitor;
+}
+
+export interface SyncDependencies extends Pick<SyncServices, 'service' | 'tokenStore'> {
+    store: UserStore;
 }

@@ -1,19 +1,16 @@
-import { randomBytes } from 'node:crypto';
 import type { Credentials } from '../../lib/sync/protocol/authMessages';
 import { DAY_MS } from '../../lib/util/time';
 import type { ServerContext } from '../context';
-import { hashEmail, hashToken } from './hashes';
+import { generateToken, hashEmail, hashToken } from './secrets';
 
 export const TOKEN_IDLE_LIFETIME_MS = 180 * DAY_MS;
-
-const TOKEN_BYTES = 32;
 
 /** `last_used_at` is written at most this often, so that most requests authenticate with one read. */
 const TOKEN_RENEWAL_INTERVAL_MS = DAY_MS;
 
 /** Creates the account at the address's first sign-in. */
 export async function issueToken({ pool, authSecret, getTime }: ServerContext, email: string): Promise<Credentials> {
-    const token = randomBytes(TOKEN_BYTES).toString('base64url');
+    const token = generateToken();
     const { rows } = await pool.query<{ userId: string }>(
         `WITH account AS (
              INSERT INTO users (email_hash) VALUES ($1)

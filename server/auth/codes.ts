@@ -1,10 +1,9 @@
-import { randomInt } from 'node:crypto';
 import type { PoolClient } from 'pg';
-import { CODE_LENGTH, CODE_LIFETIME_MS } from '../../lib/sync/protocol/limits';
+import { CODE_LIFETIME_MS } from '../../lib/sync/protocol/limits';
 import { HOUR_MS } from '../../lib/util/time';
 import type { ServerContext } from '../context';
 import { runTransaction } from '../database';
-import { hashCode, hashEmail } from './hashes';
+import { hashCode, hashEmail } from './secrets';
 
 export const MAX_FAILURES_PER_CODE = 5;
 export const LIMIT_WINDOW_MS = HOUR_MS;
@@ -16,10 +15,6 @@ export type CodeVerdict = 'accepted' | 'refused' | 'rate-limited';
 interface SignInCounters {
     sendCount: number;
     failureCount: number;
-}
-
-export function generateCode(): string {
-    return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 }
 
 /** Counts one send to `email`. Returns false when the address has reached its limit. */

@@ -6,7 +6,8 @@ import type { ServerContext } from '../context';
 import { createUnauthorizedError, HttpError, parseRequest } from '../httpError';
 import type { MailMessage } from '../mailer';
 import { authenticateToken, deleteAccount, issueToken, revokeToken } from './accounts';
-import { generateCode, redeemCode, reserveSend, saveCode } from './codes';
+import { redeemCode, reserveSend, saveCode } from './codes';
+import { generateCode } from './secrets';
 
 declare module 'fastify' {
     interface FastifyRequest {

@@ -5,7 +5,7 @@ import { encodeTimestamp } from '../../lib/sync/protocol/timestamp';
 import { SyncError } from '../../lib/sync/syncError';
 import type { SyncService } from '../../lib/sync/syncService';
 import { isDroppedByReset, selectLatestReset } from '../../lib/sync/syncState';
-import { generateCode } from '../../server/auth/codes';
+import { generateCode } from '../../server/auth/secrets';
 import { createEntryRows, parsePush, selectLatestSettings } from '../../server/sync/pushRules';
 import { createTestClock } from '../support/testClock';
 

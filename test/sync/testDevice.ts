@@ -4,6 +4,7 @@ import { SETTINGS_RECORD } from '../../lib/settings/settings';
 import { createSyncClient } from '../../lib/sync/syncClient';
 import { createMemoryStorage, throwStorageFailure } from '../support/memoryStorage';
 import { gradeCard } from '../support/testStore';
+import { createMemoryBackend } from './memoryBackend';
 import { getSortedIds, TEST_EMAIL } from './wireFixtures';
 
 const TOKEN_KEY = 'token';
@@ -90,4 +91,20 @@ function loadStore(dependencies) {
             }
         });
     });
+}
+
+/** Two devices that are signed in to one account on the stand-in. */
+export async function createSignedInDevices(backendOptions = {}) {
+    const backend = createMemoryBackend(backendOptions);
+    const phone = await createTestDevice(backend);
+    const tablet = await createTestDevice(backend);
+    await phone.signIn();
+    await tablet.signIn();
+    return { backend, phone, tablet };
+}
+
+export async function syncInOrder(...devices) {
+    for (const device of devices) {
+        await device.sync();
+    }
 }

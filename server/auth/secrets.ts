@@ -1,5 +1,16 @@
-import { createHash, createHmac } from 'node:crypto';
+import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
+import { CODE_LENGTH } from '../../lib/sync/protocol/limits';
 import type { ServerContext } from '../context';
+
+const TOKEN_BYTES = 32;
+
+export function generateCode(): string {
+    return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+}
+
+export function generateToken(): string {
+    return randomBytes(TOKEN_BYTES).toString('base64url');
+}
 
 export function hashEmail(authSecret: string, email: string): Buffer {
     return computeHmac(authSecret, `email:${email}`);

@@ -1,0 +1,62 @@
+import { useSegments } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useToast } from '../../contexts/ToastContext';
+import { useUserStore } from '../../contexts/UserStoreContext';
+import { useSetting } from '../../hooks/useRecord';
+import type { SyncClient } from '../../lib/sync/syncClient';
+import type { NetworkMonitor } from '../../lib/sync/syncService';
+
+const SESSION_ROUTES = ['study', 'quiz', 'exam', 'exercise'];
+
+/** Collects a run of edits, such as taps on a stepper, into one sync. */
+const CHANGE_DEBOUNCE_MS = 1000;
+
+interface SyncTriggersProps {
+    client: SyncClient;
+    networkMonitor: NetworkMonitor;
+}
+
+/** Mounted while sync is on. Syncs at launch, on foreground, on reconnect, and after a session or an edit. */
+export function SyncTriggers({ client, networkMonitor }: SyncTriggersProps): null {
+    const store = useUserStore();
+    const showToast = useToast();
+    const isInSession = SESSION_ROUTES.includes(useSegments()[0]);
+    const progress = useSyncExternalStore(store.subscribe, store.getProgress);
+    const settingsUpdatedAt = useSetting('updatedAt');
+    const failure = useSyncExternalStore(client.activity.subscribe, () => client.activity.getState().failure);
+
+    useEffect(() => {
+        void client.requestSync();
+        const unsubscribeFromReconnect = networkMonitor.subscribeToReconnect(client.requestSync);
+        const appStateSubscription = AppState.addEventListener('change', (appState) => {
+            if (appState === 'active') {
+                void client.requestSync();
+            } else if (appState === 'background') {
+                // Leaving the app is how many sessions end.
+                void client.syncUnsentChanges();
+            }
+        });
+        return () => {
+            unsubscribeFromReconnect();
+            appStateSubscription.remove();
+            void client.cancelSync();
+        };
+    }, [client, networkMonitor]);
+
+    useEffect(() => {
+        if (isInSession) {
+            return;
+        }
+        const timeoutId = setTimeout(client.syncUnsentChanges, CHANGE_DEBOUNCE_MS);
+        return () => clearTimeout(timeoutId);
+    }, [client, isInSession, progress, settingsUpdatedAt]);
+
+    useEffect(() => {
+        if (failure === 'unauthorized') {
+            showToast('Sign in again in Settings to keep syncing.');
+        }
+    }, [failure, showToast]);
+
+    return null;
+}

@@ -1,0 +1,160 @@
+import { AGAIN } from '../../lib/scheduling/grade';
+import { HOUR_MS, MINUTE_MS } from '../../lib/util/time';
+import { bank } from '../support/builtContent';
+import { gradeCard } from '../support/testStore';
+import { createCredentials } from '../sync/wireFixtures';
+import { getButton, getHeading, gradeShownCard, launchApp, openTab, readSavedStore } from './support/appDriver';
+import { expect } from './support/fixtures';
+import { getSyncStatus, getSyncSwitch, signIn } from './support/syncDriver';
+import { test } from './support/syncFixtures';
+
+/** Runs a session from Home and returns the ids of the graded cards. */
+async function studyCards(page, count, gradeLabel = 'Good') {
+    await openTab(page, 'Home');
+    await getButton(page, 'Study').click();
+    const cardIds = [];
+    while (cardIds.length < count) {
+        cardIds.push((await gradeShownCard(page, gradeLabel)).id);
+    }
+    await getButton(page, 'Done').click();
+    await getButton(page, 'Finish').click();
+    return cardIds;
+}
+
+async function countSavedEntries(page) {
+    return (await (await readSavedStore(page)).readEntries()).length;
+}
+
+async function createServerLogCounter({ service, mailCatcher }, email) {
+    const { token } = await createCredentials({ service, getLatestCode: mailCatcher.getLatestCode }, email);
+    return async () => (await service.pullLogs(token, null)).logs.length;
+}
+
+function recordRequestOrigins(page) {
+    const origins = new Set();
+    page.on('request', (request) => origins.add(new URL(request.url()).origin));
+    return origins;
+}
+
+test('an offline session works, and its logs upload on reconnect', async ({
+    page,
+    launchWithServer,
+    syncServer,
+    email,
+}) => {
+    const countServerLogs = await createServerLogCounter(syncServer, email);
+    await launchWithServer(page);
+    await signIn(page, syncServer.mailCatcher, email);
+    await page.context().setOffline(true);
+    await studyCards(page, 3);
+    await openTab(page, 'Settings');
+    await expect(getSyncStatus(page, 'Sync pending')).toContainText('3 changes waiting');
+    await expect(page.getByText('could not reach the sync server')).toBeVisible();
+
+    // With timers paused no retry can fire, so only the reconnect starts this sync.
+    await page.clock.pauseAt(Date.now() + MINUTE_MS);
+    await page.context().setOffline(false);
+    await expect.poll(countServerLogs).toBe(3);
+});
+
+test('two offline devices end with the union of their reviews and the same due count', async ({
+    page: phone,
+    tablet,
+    launchWithServer,
+    mailCatcher,
+    email,
+}) => {
+    // Only the tablet is unlocked, so its queue starts with two cards that the phone's lacks.
+    const lockedCards = bank.cards.filter((card) => card.objectiveId.startsWith('2.')).slice(0, 2);
+    await launchWithServer(phone);
+    await launchWithServer(tablet, {
+        pro: true,
+        prepare: async ({ store, clock }) => {
+            clock.advanceBy(-HOUR_MS);
+            await Promise.all(lockedCards.map((card) => gradeCard(store, card.id, AGAIN)));
+        },
+    });
+    for (const device of [tablet, phone]) {
+        await signIn(device, mailCatcher, email);
+        await device.context().setOffline(true);
+    }
+    const cardIds = [...(await studyCards(phone, 3, 'Again')), ...(await studyCards(tablet, 2, 'Easy'))];
+    expect(new Set(cardIds).size).toBe(5);
+
+    for (const device of [phone, tablet]) {
+        await openTab(device, 'Settings');
+        await expect(getSyncStatus(device, 'Sync pending')).toBeVisible();
+        await device.context().setOffline(false);
+        await expect(getSyncStatus(device, 'Up to date')).toBeVisible();
+    }
+    await getButton(phone, 'Sync now').click();
+
+    for (const device of [phone, tablet]) {
+        await expect.poll(() => countSavedEntries(device)).toBe(7);
+        await openTab(device, 'Home');
+        await device.clock.fastForward(2 * MINUTE_MS);
+        await expect(getHeading(device, '3 cards due')).toBeVisible();
+    }
+    expect((await readSavedStore(tablet)).getProgress()).toEqual((await readSavedStore(phone)).getProgress());
+});
+
+test('a session uploads when it ends, and another device pulls it at launch', async ({
+    page: phone,
+    tablet,
+    launchWithServer,
+    syncServer,
+    email,
+}) => {
+    const countServerLogs = await createServerLogCounter(syncServer, email);
+    for (const device of [phone, tablet]) {
+        await launchWithServer(device);
+        await signIn(device, syncServer.mailCatcher, email);
+    }
+    await studyCards(phone, 2);
+    await expect.poll(countServerLogs).toBe(2);
+    await tablet.reload();
+    await expect.poll(() => countSavedEntries(tablet)).toBe(2);
+});
+
+test('before sync is turned on, the app requests only its own files', async ({ page, launchWithServer, baseURL }) => {
+    const origins = recordRequestOrigins(page);
+    await launchWithServer(page);
+    await expect(page.getByText('Sync unavailable')).toBeVisible();
+    await studyCards(page, 1);
+    await page.clock.fastForward(HOUR_MS);
+    await openTab(page, 'Settings');
+    await getSyncSwitch(page).click();
+    await expect(getHeading(page, 'Sign in to sync')).toBeVisible();
+    expect([...origins]).toEqual([baseURL]);
+});
+
+test('a signed-in device with sync off requests only its own files', async ({
+    page,
+    launchWithServer,
+    mailCatcher,
+    email,
+    baseURL,
+}) => {
+    await launchWithServer(page);
+    await signIn(page, mailCatcher, email);
+    await getSyncSwitch(page).click();
+    await expect(page.getByText('Sync unavailable')).toBeVisible();
+    const origins = recordRequestOrigins(page);
+    await page.reload();
+    await studyCards(page, 1);
+    await page.clock.fastForward(HOUR_MS);
+    await openTab(page, 'Settings');
+    await expect(getSyncSwitch(page)).not.toBeChecked();
+    expect([...origins]).toEqual([baseURL]);
+});
+
+test('a wrong clock gets a notice, and still syncs', async ({ page, launchWithServer, mailCatcher, email }) => {
+    await launchWithServer(page, { now: Date.now() + HOUR_MS, reviewCount: 10 });
+    await signIn(page, mailCatcher, email);
+    await expect(page.getByText('clock is more than 5 minutes fast')).toBeVisible();
+});
+
+test('a build without a server says so, and has no sign-in screen', async ({ page }) => {
+    await launchApp(page, { path: '/sign-in' });
+    await expect(page.getByText('This build has no sync server')).toBeVisible();
+});
