@@ -11,6 +11,7 @@
       note: Two-way meetings are VTC.
     - option: Control of the building's temperature and airflow
       note: Climate is the job of HVAC.
+  source: NIST SP 800-53 Rev. 5, PE-6(3)
 
 - id: ptz-camera-follows-subject
   objective: "1.2"
@@ -113,6 +114,7 @@
       note: A symmetric cipher such as AES carries the data.
     - option: A check that the certificate is not revoked
       note: Revocation status comes from OCSP.
+  source: NIST CSRC Glossary, "DH" (SP 800-113)
 
 - id: dsa-signs-only
   objective: "1.4"
@@ -252,12 +254,12 @@
 - id: ra-recovers-encrypted-data
   objective: "1.4"
   kind: acronym
-  prompt: A company names an RA before it lets staff encrypt their files. What is this person authorized to do?
+  prompt: Before it lets staff use EFS, a company appoints an RA, who plays no part in issuing certificates. What is this person authorized to do?
   answer: Decrypt data when its owner's key is lost
   explanation: A recovery agent holds a key of its own or may retrieve escrowed ones. The power is so broad that its use is logged and often needs two people.
   wrong:
-    - option: Sign and issue certificates to staff
-      note: Issuing is reserved for the CA.
+    - option: Decide how each file is to be classified
+      note: Classification is decided by the data owner.
     - option: Advise on compliance with privacy law
       note: That advice comes from the DPO.
     - option: Tune and back up the company's databases
@@ -316,12 +318,12 @@
   answer: XOR
   explanation: Applying the same keystream a second time restores the original, so one operation both encrypts and decrypts. Malware often uses it with a short fixed key as cheap obfuscation.
   wrong:
-    - option: NOP
-      note: That processor instruction does nothing at all.
-    - option: CRC
-      note: That condenses a whole message into a checksum.
-    - option: ECB
-      note: That is a way of running a block cipher and uses no keystream.
+    - option: AND
+      note: That gives 1 only when both inputs are 1, and it cannot be undone.
+    - option: OR
+      note: That also gives 1 when both inputs are 1, so the plaintext could not be recovered.
+    - option: NAND
+      note: That also gives 1 when both inputs are 0.
   source: NIST CSRC Glossary, "exclusive-OR" (NISTIR 8459)
 
 - id: san-names-browser-checks
@@ -353,6 +355,7 @@
       note: Identifiers come from CVE, another MITRE project.
     - option: Transporting threat feeds between servers
       note: Feeds travel over TAXII.
+  source: NIST SP 800-82 Rev. 3, section D.3.5
 
 - id: im-chat-as-vector
   objective: "2.2"
@@ -415,16 +418,17 @@
 - id: utp-ordinary-copper-cable
   objective: "2.2"
   kind: acronym
-  prompt: Which type of cable, the usual choice for office Ethernet, has no foil or braid around its copper wires and so is the most exposed to interference and signal leakage?
-  answer: UTP
-  explanation: Copper radiates a little of its signal and is easy to tap wherever it can be reached. Sensitive runs go in locked conduit or use fiber.
+  prompt: A site survey notes that an office is wired with UTP. How is that type of cable built?
+  answer: Copper pairs with no foil or braid
+  explanation: Unshielded twisted pair, the usual office Ethernet cable, picks up interference, leaks a little of its signal and is easy to tap. Sensitive runs go in locked conduit or use fiber.
   wrong:
-    - option: UDP
-      note: That is a transport protocol, whatever the cable.
-    - option: DSL
-      note: That is a broadband service delivered over telephone wiring.
-    - option: USB
-      note: That links peripherals over a few meters.
+    - option: Copper pairs wrapped in metal foil
+      note: That is shielded twisted pair, which is used where there is electrical noise.
+    - option: Glass strands that carry light
+      note: That is optical fiber, which radiates no electrical signal.
+    - option: One copper core inside a braided sleeve
+      note: That is coaxial cable, familiar from cable television.
+  source: NIST SP 800-82 Rev. 3, section 6.2.1.2
 
 - id: vba-office-macro-language
   objective: "2.2"
@@ -453,7 +457,7 @@
     - option: VBA
       note: That runs inside Office documents and not in a browser.
     - option: SAML
-      note: That carries sign-in assertions between servers and draws nothing.
+      note: That carries sign-in assertions from an IdP to an application and draws nothing.
   source: RFC 4949, "Hypertext Markup Language"
 
 - id: bios-legacy-boot-firmware
@@ -817,6 +821,7 @@
       note: GRE wraps a packet and leaves its addresses unchanged.
     - option: Looking up the address for a name
       note: Name lookups are DNS.
+  source: NIST SP 800-41 Rev. 1, section 3.2
 
 - id: dsl-broadband-on-phone-wires
   objective: "3.2"
@@ -879,7 +884,7 @@
 - id: man-spans-one-city
   objective: "3.2"
   kind: acronym
-  prompt: A council links its offices, libraries and schools across one city with fiber. Which abbreviation describes a network of that geographic size?
+  prompt: A local government links its offices, libraries and schools across one city with fiber. Which abbreviation describes a network of that geographic size?
   answer: MAN
   explanation: It is larger than a campus network and smaller than a wide area one. Its cables run through public streets and carriers' facilities, so sensitive traffic on it should be encrypted.
   wrong:
@@ -1074,12 +1079,12 @@
   answer: Taking over if the first one fails
   explanation: The units share their configuration and connection state, so traffic continues with little or no interruption. The pair also lets each be patched in turn without an outage.
   wrong:
-    - option: Storing the first one's private keys
-      note: Dedicated key storage is an HSM.
-    - option: Inspecting requests to web applications
-      note: That inspection is the specialty of a WAF.
-    - option: Supplying power during an outage
-      note: Backup power takes a UPS.
+    - option: Guarding the LAN behind a screened subnet
+      note: Firewalls in series add a layer of defense, but either one failing cuts the path.
+    - option: Ending the far side of a site-to-site VPN
+      note: Those two gateways stand at different sites and cannot replace each other.
+    - option: Trying out rules before they go live
+      note: A lab unit carries no production traffic, even in an emergency.
   source: NIST CSRC Glossary, "High Availability" (SP 800-113)
 
 - id: san-shared-block-storage
@@ -1125,7 +1130,7 @@
       note: Proving identity is a matter for IAM.
     - option: Keep sensitive data from being sent out
       note: Stopping leaks is the aim of DLP.
-  source: NIST SP 800-34 Rev. 1, section 1
+  source: NIST SP 800-53 Rev. 5, CP-2
 
 - id: ap-bridges-radio-to-wire
   objective: "4.1"
@@ -1155,6 +1160,7 @@
       note: That segment is assigned on the wired side, out of users' sight.
     - option: CCMP
       note: That is the encryption protocol, and it is the same on countless networks.
+  source: NIST CSRC Glossary, "SSID" (NISTIR 7621 Rev. 1)
 
 - id: bpdu-reveals-rogue-switch
   objective: "4.1"
@@ -1317,7 +1323,7 @@
 - id: vtc-room-system-hardening
   objective: "4.1"
   kind: acronym
-  prompt: A hardening checklist says to turn off auto-answer on every VTC unit. What are those units used for?
+  prompt: A hardening checklist has a section for the company's VTC units. What are those units used for?
   answer: Holding meetings with remote participants
   explanation: A video teleconferencing system is a networked camera and microphone in a room where private matters are discussed. If it answers calls by itself, an outsider can listen in.
   wrong:
@@ -1400,6 +1406,7 @@
       note: That is working memory, which empties when the power goes.
     - option: HSM
       note: That guards keys inside tamper-resistant electronics.
+  source: NIST CSRC Glossary, "Hard Disk" (SP 800-88 Rev. 1)
 
 - id: mfd-office-machine-with-drive
   objective: "4.2"
@@ -1487,6 +1494,7 @@
     - option: MSSP
       note: That is an outside firm hired for such work.
   senses: { SOC: Security Operations Center }
+  source: NIST SP 800-53 Rev. 5, IR-4(14)
 
 - id: wids-alerts-on-radio-attacks
   objective: "4.4"
@@ -1538,16 +1546,16 @@
 - id: ml-detection-trained-on-examples
   objective: "4.5"
   kind: acronym
-  prompt: A mail filter was never given rules. It was trained on millions of labeled messages and now scores new ones by the patterns that it found. Which branch of AI is this?
-  answer: ML
-  explanation: Such models can flag threats for which no signature exists. They also make mistakes that are hard to explain, and an attacker who taints the training data can skew them.
+  prompt: A vendor says that its mail filter is based on ML. What does such a filter rely on to judge a new message?
+  answer: Patterns learned from past examples
+  explanation: A machine learning model is trained on labeled data, so it can flag threats for which no signature exists. It also makes mistakes that are hard to explain, and an attacker who taints the training data can skew it.
   wrong:
-    - option: SOAR
-      note: That follows playbooks that people have written.
-    - option: SPF
-      note: That checks a sender against a published list of servers.
-    - option: OSINT
-      note: That is information gathered from public sources.
+    - option: Signatures written by malware analysts
+      note: Matching known signatures is how traditional AV works.
+    - option: A domain's published list of senders
+      note: That list is an SPF record, and checking it takes no training.
+    - option: Trial runs of attachments in a VM
+      note: Opening a file in isolation to watch it is sandboxing.
   source: NIST CSRC Glossary, "Machine Learning" (SP 800-55 Vol. 1)
 
 - id: pac-script-chooses-proxy
@@ -1621,6 +1629,7 @@
       note: That only publishes its keys in DNS, and it signs email.
     - option: TKIP
       note: That is an obsolete Wi-Fi encryption protocol.
+  source: NIST CSRC Glossary, "TSIG Key" (SP 800-81-2)
 
 - id: pgp-web-of-trust
   objective: "4.5"
@@ -1670,16 +1679,16 @@
 - id: two-factor-exactly-a-pair
   objective: "4.6"
   kind: acronym
-  prompt: Which abbreviation names a sign-in that demands exactly a pair of proofs of different kinds, such as a password and a hardware key?
-  answer: 2FA
-  explanation: It is the most common form of MFA. A thief must carry out two different kinds of theft, which is why a password plus a security question does not qualify.
+  prompt: A site that asks for a password adds a second step to its sign-in. What must be true of the new proof for the site to call this 2FA?
+  answer: It is a different kind of evidence
+  explanation: Two-factor authentication pairs the password with something that the user has or is. A thief must then carry out two different kinds of theft, which is why adding a security question does not qualify.
   wrong:
-    - option: SSO
-      note: That reuses one sign-in across applications, however it was proved.
-    - option: AAA
-      note: That is the framework of authenticating, authorizing and accounting.
-    - option: TOTP
-      note: Such a code is a single proof, of possession.
+    - option: It is checked by a different server
+      note: Handing the check to an IdP changes who verifies the proof, not what it proves.
+    - option: It is valid for only a short time
+      note: That is true of a TOTP code, but a fingerprint qualifies and never expires.
+    - option: It is sent over a separate channel
+      note: An SMS code travels that way, but a hardware key qualifies without doing so.
   source: OWASP Multifactor Authentication Cheat Sheet, "Introduction"
 
 - id: dac-owner-decides
@@ -1778,17 +1787,17 @@
 - id: tgt-forged-golden-ticket
   objective: "4.6"
   kind: acronym
-  prompt: An attacker forges a TGT in a Windows domain. What is that item normally presented for?
-  answer: Requesting tickets to individual services
-  explanation: Kerberos issues it at sign-in as proof that the user has authenticated. A forged one, called a golden ticket, lets its holder pose as anyone in the domain.
+  prompt: With a key stolen from a domain controller, an attacker forges a TGT that names him as a domain administrator. What is this attack called?
+  answer: Golden ticket
+  explanation: Kerberos accepts a TGT as proof of sign-in and exchanges it for access to individual services, so a forged one opens the whole domain. Resetting users' passwords does not help; the key that protects TGTs must be replaced.
   wrong:
-    - option: Signing in to a partner's web application
-      note: Federated web sign-in uses a SAML assertion.
-    - option: Calling an API on a user's behalf
-      note: Delegated API calls carry an OAuth token.
-    - option: Applying for a new certificate
-      note: An applicant submits a CSR.
-  source: MITRE ATT&CK T1550.003
+    - option: Silver ticket
+      note: That forges access to a single service with that service's key and needs no TGT.
+    - option: Kerberoasting
+      note: That requests genuine service tickets in order to crack service account passwords offline.
+    - option: Pass the hash
+      note: That signs in over NTLM with an account's stolen password hash and forges nothing.
+  source: MITRE ATT&CK T1558.001
 
 - id: soap-xml-web-service-calls
   objective: "4.7"
@@ -1926,16 +1935,16 @@
 - id: ped-banned-from-secure-room
   objective: "5.1"
   kind: acronym
-  prompt: A sign outside a secure room reads "No PEDs." What must visitors leave outside?
-  answer: Phones, tablets and smartwatches
-  explanation: Anything portable that can record, store or transmit could carry information out. Sites with this rule usually provide lockers at the door.
+  prompt: A secure facility makes everyone leave phones, tablets and smartwatches in lockers at the door, whoever owns them. Which abbreviation does its policy use for such an item?
+  answer: PED
+  explanation: A personal, or portable, electronic device can record, store or transmit, so it could carry information out. Even an honest owner may be carrying one that has been infected with spyware.
   wrong:
-    - option: Smart cards used for building entry
-      note: Those are PIV cards, which people need in order to get in.
-    - option: Papers that identify individuals
-      note: Such details are PII.
-    - option: Printed medical records
-      note: Health records are PHI.
+    - option: MFD
+      note: That is an office machine that prints, scans and copies.
+    - option: PIV
+      note: That is a smart card, which people need in order to get in.
+    - option: SED
+      note: That is a drive that encrypts its own contents.
   source: NIST CSRC Glossary, "portable electronic device (PED)" (CNSSI 4009-2015)
 
 - id: rad-prototypes-over-planning
@@ -2011,16 +2020,16 @@
 - id: wo-authorizes-one-job
   objective: "5.3"
   kind: acronym
-  prompt: A customer sends its cabling contractor a WO. What does that document do?
-  answer: Authorizes one specific job
-  explanation: It states what is to be done, where and at what price, and leaves the legal terms to an existing contract. Reception can also check it to confirm that a visiting technician is expected.
+  prompt: A cabling contractor has a long-term contract with a company. One of its technicians asks to be let into a wiring closet for a small repair. Which document should show that this particular visit was requested?
+  answer: WO
+  explanation: A work order covers one job, saying what is to be done, where and when. Checking it against the company's own records also exposes an intruder who is posing as a known vendor.
   wrong:
-    - option: Sets legal terms for all future projects
-      note: Umbrella terms are in the MSA.
-    - option: Binds the contractor to secrecy
-      note: Secrecy is promised in an NDA.
-    - option: Records a nonbinding intent to cooperate
-      note: A statement of intent is an MOU.
+    - option: MSA
+      note: That sets terms for the whole relationship and orders no particular job.
+    - option: SLA
+      note: That says how quickly repairs must be made, not which ones were requested.
+    - option: NDA
+      note: That binds the technician to secrecy on any visit, expected or not.
 
 - id: mssp-outsourced-defense
   objective: "5.3"

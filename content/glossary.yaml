@@ -330,7 +330,7 @@
   meaning: Standards for phishing-resistant sign-in with a key pair tied to each site.
 - acronym: FIM
   expansion: File Integrity Monitoring
-  meaning: Alerts when important files no longer match their recorded hashes.
+  meaning: Alerts when important files no longer match their recorded hashes. The exam may say File Integrity Management.
 - acronym: FIPS
   expansion: Federal Information Processing Standards
   meaning: NIST standards that bind US agencies, such as FIPS 140 for cryptographic modules.
@@ -441,7 +441,7 @@
   meaning: An older symmetric block cipher with a 128-bit key, used by early PGP.
 - acronym: IDF
   expansion: Intermediate Distribution Frame
-  meaning: A wiring closet that links one floor or area to the building's main frame.
+  meaning: A wiring closet that links one floor or area to the building's central wiring point, the MDF.
 - acronym: IdP
   expansion: Identity Provider
   meaning: The service that authenticates users and vouches for them to other applications.
@@ -539,7 +539,7 @@
   meaning: The system grants access by comparing labels with clearances, and owners cannot override it.
 - acronym: MAC
   expansion: Media Access Control
-  meaning: The link layer that gives each network interface its hardware address.
+  meaning: The part of the link layer that identifies each network interface by a hardware address.
 - acronym: MAC
   expansion: Message Authentication Code
   meaning: A tag computed with a shared key that shows a message is unaltered and came from a key holder.
@@ -759,7 +759,7 @@
   meaning: Encrypts and signs email and files, with keys vouched for by a web of trust.
 - acronym: PHI
   expansion: Protected Health Information
-  meaning: Health data that identifies a person, protected in the US by HIPAA.
+  meaning: Identifiable health data held by providers, insurers and their vendors under HIPAA. The exam may say Personal Health Information.
 - acronym: PII
   expansion: Personally Identifiable Information
   meaning: Data that identifies a person, alone or when combined with other data.
@@ -823,7 +823,7 @@
   meaning: Central AAA for Wi-Fi, VPN and switch access, on UDP ports 1812 and 1813.
 - acronym: RAID
   expansion: Redundant Array of Independent Disks
-  meaning: Combines drives for speed or to survive a drive failure; it is no backup. The I is also read as Inexpensive.
+  meaning: Combines drives for speed or to survive a drive failure; it is not a backup. The I is also read as Inexpensive.
 - acronym: RAM
   expansion: Random Access Memory
   meaning: A computer's working memory, whose contents are lost when power goes.
@@ -862,7 +862,7 @@
   meaning: A public-key algorithm for signing and encryption that relies on factoring being hard.
 - acronym: RTBH
   expansion: Remotely Triggered Black Hole
-  meaning: A routing announcement that makes upstream routers discard a flood before it arrives.
+  meaning: A routing announcement that makes upstream routers discard all traffic to a flooded address, legitimate or not.
 - acronym: RTO
   expansion: Recovery Time Objective
   meaning: How soon a system must be working again after a disruption.
@@ -932,7 +932,7 @@
   aliases: [SE Linux]
 - acronym: SFTP
   expansion: SSH File Transfer Protocol
-  meaning: Transfers files inside an SSH session, on TCP port 22.
+  meaning: Transfers files inside an SSH session, on TCP port 22. The exam may say Secured File Transfer Protocol.
 - acronym: SHA
   expansion: Secure Hash Algorithm
   meaning: NIST's family of hash functions; SHA-1 is broken, while SHA-2 and SHA-3 are current.
@@ -999,7 +999,7 @@
   meaning: A DNS record that lists the servers allowed to send mail for a domain.
 - acronym: SPIM
   expansion: Spam over Instant Messaging
-  meaning: Unsolicited messages sent through chat services.
+  meaning: Unsolicited messages sent through chat services. The exam may say Spam over Internet Messaging.
 - acronym: SQL
   expansion: Structured Query Language
   meaning: The language for querying and changing relational databases.
@@ -1029,7 +1029,7 @@
   meaning: A command that upgrades a cleartext connection to TLS on the same port.
 - acronym: STIX
   expansion: Structured Threat Information Expression
-  meaning: A machine-readable format for describing threat intelligence.
+  meaning: A machine-readable format for describing threat intelligence. The exam may say Structured Threat Information Exchange.
 - acronym: SVG
   expansion: Scalable Vector Graphics
   meaning: An XML image format that can contain script.
@@ -1044,7 +1044,7 @@
   meaning: AAA for administering network devices, with per-command authorization, on TCP port 49.
 - acronym: TAXII
   expansion: Trusted Automated Exchange of Intelligence Information
-  meaning: The protocol that transports STIX threat intelligence over HTTPS; its older name says Indicator for Intelligence.
+  meaning: Transports STIX threat intelligence over HTTPS. The exam may say Trusted Automated Exchange of Indicator Information.
 - acronym: TCP
   expansion: Transmission Control Protocol
   meaning: Reliable, ordered transport that begins with a three-way handshake.

@@ -46,6 +46,11 @@
 - UNION
 - USER
 
+# Logic operations
+- AND
+- NAND
+- OR
+
 # Parts of a CVSS vector. The longest match wins, so "AV:N" is not linked to Antivirus.
 - AV:A
 - AV:L

@@ -506,7 +506,7 @@
       note: That works in the control plane and sends commands instead of carrying traffic.
     - option: Policy Engine
       note: That works in the control plane and only decides.
-    - option: Policy decision point
+    - option: Policy Decision Point
       note: That is the collective name for the two control plane components.
   source: NIST SP 800-207, section 3
 

@@ -52,7 +52,7 @@
 - id: sms-bypasses-mail-gateway
   topic: Message-based > Short Message Service (SMS)
   kind: concept
-  prompt: A company inspects every link that arrives by email. Why does an attacker gain by sending the same link to employees by SMS?
+  prompt: A company inspects every link that arrives by email. What advantage does an attacker get from sending the same link to employees by SMS?
   answer: Texts never pass through the company's filters
   explanation: A text travels over the carrier's network, often to a personal phone. Small screens and shortened links also make the destination harder to check.
   wrong:

@@ -205,7 +205,6 @@
       note: Transport encryption does not replace or disable signature checks.
     - option: The attackers copied an older signature onto it
       note: A signature fits only the exact file that was signed, so a copied one would fail.
-  source: MITRE ATT&CK T1195.002
 
 - id: malicious-update-browser-extension
   topic: Application > Malicious update

@@ -709,6 +709,7 @@
       note: That identifies the switch to clients on TCP 22.
     - option: The native VLAN number
       note: That decides how untagged frames are handled and grants no management access.
+  source: RFC 4949, "community string"
 
 - id: least-functionality-principle
   topic: Hardening techniques > Removal of unnecessary software

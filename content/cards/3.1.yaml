@@ -747,7 +747,7 @@
   explanation: HA removes single points of failure so that the service keeps running. It does not replace backups, since deletions and corruption are copied to the duplicates too.
   wrong:
     - option: Disaster recovery
-      note: That restores service after an interruption has already happened.
+      note: That rebuilds service after a major outage, usually over hours or days.
     - option: Vertical scalability
       note: A bigger server is still a single server.
     - option: Data durability

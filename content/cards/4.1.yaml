@@ -285,8 +285,8 @@
       note: The same permanent key would sit in a different place.
     - option: Rotate the key every 90 days
       note: A stolen copy would still work for up to three months.
-    - option: Make the bucket public
-      note: That removes the secret by letting everyone read the data.
+    - option: Fetch the key from a secrets vault
+      note: That guards the key better, but a long-lived secret would still exist.
 
 - id: sshd-disable-password-login
   topic: Hardening targets > Servers

@@ -94,7 +94,7 @@
       note: That passes on the teammate's excess rights along with the needed ones.
     - option: Sign them out of active sessions
       note: They would sign back in with the same rights.
-  source: NIST SP 800-53 Rev. 5, AC-2(1)
+  source: NIST SP 800-53 Rev. 5, PS-5
 
 - id: alerts-lost-in-shared-mailbox
   topic: Use cases of automation and scripting > Ticket creation

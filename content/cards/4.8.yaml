@@ -47,7 +47,7 @@
 - id: ir-event-versus-incident
   topic: Process > Detection
   kind: concept
-  prompt: What is a security event called once it is confirmed to break security policy, or to be about to?
+  prompt: What is a security event called once analysts confirm that it has violated security policy or is about to?
   answer: An incident
   explanation: Systems produce millions of events, and nearly all are harmless. Declaring an incident is the decision that sets the response plan in motion.
   wrong:
@@ -321,7 +321,7 @@
   topic: Testing > Simulation
   kind: concept
   core: true
-  prompt: A hands-on attack simulation shows more about an incident response team than a tabletop exercise does. Why do most organizations still run simulations less often?
+  prompt: Why do most organizations run hands-on attack simulations less often than tabletop exercises?
   answer: They cost more and can disrupt operations
   explanation: A simulation needs a staged attack, a safe environment and hours of the responders' time. Frequent tabletops fix the plan cheaply, and an occasional simulation proves that people and tools can carry it out.
   wrong:

@@ -682,4 +682,4 @@
       note: That protects fragile systems in advance and offers no way to call a stop.
     - option: The list of banned techniques
       note: That rules out known dangers, but a permitted technique can still cause an outage.
-  source: NIST SP 800-115, section 6.5
+  source: NIST SP 800-115, Appendix B

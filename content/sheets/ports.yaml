@@ -25,7 +25,7 @@ groups:
         detail: File transfer inside SSH, so one firewall port is enough.
       - term: TFTP
         value: UDP 69
-        detail: Bare transfer for boot images and device configurations, with no sign-in or encryption.
+        detail: Bare transfer for boot images and device configurations, with no sign-in or encryption. Use SFTP or SCP where the device allows.
       - term: NetBIOS
         value: UDP 137, 138; TCP 139
         detail: Legacy Windows naming and file sessions. Turn it off where nothing needs it.
@@ -34,7 +34,7 @@ groups:
         detail: Windows file and printer sharing. Block it at the perimeter and disable version 1.
       - term: FTPS
         value: TCP 989, 990
-        detail: FTP inside TLS from the start. The explicit form begins on 21 and upgrades.
+        detail: FTP inside TLS from the start, with commands on 990 and data on 989. The explicit form begins on 21 and upgrades.
 
   - heading: Web and name lookup
     source: Debian netbase services list
@@ -107,7 +107,7 @@ groups:
         detail: Keeps clocks in step, so that logs from different systems line up.
       - term: SNMP
         value: UDP 161, 162
-        detail: Polls go to 161 and traps to 162. SNMPv3 adds authentication and encryption on the same ports.
+        detail: Polls go to 161 and traps to 162. Versions 1 and 2c are cleartext, and SNMPv3 adds authentication and encryption on the same ports.
       - term: BGP
         value: TCP 179
         detail: Exchanges routes between the networks that make up the internet.
