@@ -1,4 +1,5 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useUserStore } from '../contexts/UserStoreContext';
 import type { ExamForm } from '../lib/content/examTypes';
 import { createExamSession, type ExamSession, type ExamSessionState } from '../lib/exam/examSession';
@@ -12,15 +13,17 @@ export function useExamSession(form: ExamForm, sitting: Sitting): [ExamSessionSt
     const store = useUserStore();
     const [session] = useState(() => createExamSession(store, form, sitting));
 
-    useEffect(() => {
-        void session.checkDeadline();
-        const intervalId = setInterval(session.checkDeadline, TICK_INTERVAL_MS);
-        const unsubscribeFromClock = store.clock.subscribe(session.checkDeadline);
-        return () => {
-            clearInterval(intervalId);
-            unsubscribeFromClock();
-        };
-    }, [session, store]);
+    useFocusEffect(
+        useCallback(() => {
+            void session.checkDeadline();
+            const intervalId = setInterval(session.checkDeadline, TICK_INTERVAL_MS);
+            const unsubscribeFromClock = store.clock.subscribe(session.checkDeadline);
+            return () => {
+                clearInterval(intervalId);
+                unsubscribeFromClock();
+            };
+        }, [session, store]),
+    );
 
     // Entering and leaving both store a clock reading, and leaving repeats a save that failed.
     useEffect(() => {

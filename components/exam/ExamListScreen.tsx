@@ -3,9 +3,11 @@ import Puzzle from 'lucide-react-native/icons/puzzle';
 import type { ReactElement } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useOpenSitting } from '../../hooks/useOpenSitting';
+import { useIsPro } from '../../hooks/useRecord';
 import { useResourceStatus } from '../../hooks/useResourceStatus';
 import { useProgress } from '../../hooks/useStudyData';
 import { hasTakenForm, listExamResults } from '../../lib/exam/examResults';
+import { sortUnlockedFirst } from '../../lib/exam/formLocks';
 import { openTab } from '../shell/navigation';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -23,6 +25,7 @@ import { ResultRow } from './ResultRow';
 export function ExamListScreen(): ReactElement {
     const { value: forms, hasFailed, retryLoad } = useResourceStatus(useServices().content.examForms);
     const sitting = useOpenSitting();
+    const isPro = useIsPro();
     const progress = useProgress();
     const results = listExamResults(progress);
     const header = <TitleBar title="Practice exams" />;
@@ -50,7 +53,7 @@ export function ExamListScreen(): ReactElement {
                 heading="Timed exams"
                 footnote="These questions never appear in Study or Quiz, so a first attempt tests what you understand."
             >
-                {forms.map((form) => (
+                {sortUnlockedFirst(forms, isPro).map((form) => (
                     <FormRow key={form.id} form={form} isTaken={hasTakenForm(progress, form.id)} />
                 ))}
             </RowGroup>

@@ -1,25 +1,15 @@
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CORNER } from '../../constants/theme';
-import { usePalette } from '../../contexts/PaletteContext';
-import { useIsTablet } from '../../hooks/useIsTablet';
-import { useSurfaceColors } from '../../hooks/useSurfaceColors';
-import { Icon } from '../ui/Icon';
+import { MIN_TOUCH_SIZE, SPACE } from '../../constants/theme';
+import { Badge } from '../ui/Badge';
 import { layout } from '../ui/layout';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
-import { QUESTION_STATUSES, type QuestionStatus } from './examLabels';
+import { FLAGGED_LABEL, QUESTION_STATUSES } from './examLabels';
+import { QuestionCell, type GridCell } from './QuestionCell';
 
-/** Below this window width, six columns would make a cell narrower than a touch target. */
-const SIX_COLUMN_MIN_WIDTH = 340;
 const CELL_INSET = 3;
-
-interface GridCell {
-    itemIndex: number;
-    status: QuestionStatus;
-    isFlagged: boolean;
-}
+const MIN_COLUMN_WIDTH = MIN_TOUCH_SIZE + 2 * CELL_INSET;
+/** As many as fit the widest sheet. */
+const MAX_COLUMN_COUNT = 10;
 
 interface QuestionGridProps {
     cells: readonly GridCell[];
@@ -27,16 +17,15 @@ interface QuestionGridProps {
     onSelect(itemIndex: number): void;
 }
 
-/** Numbered cells that jump to a question, under a count of each status. */
+/** Numbered cells that jump to a question, under a legend that counts each status. */
 export function QuestionGrid({ cells, currentIndex, onSelect }: QuestionGridProps): ReactElement {
-    const phoneColumnCount = useWindowDimensions().width < SIX_COLUMN_MIN_WIDTH ? 5 : 6;
-    const columnCount = useIsTablet() ? 10 : phoneColumnCount;
-    const columnStyle = { width: `${Math.floor(10_000 / columnCount) / 100}%` } as const;
+    const availableWidth = useWindowDimensions().width - 2 * SPACE.lg;
+    const columnCount = Math.min(Math.floor(availableWidth / MIN_COLUMN_WIDTH), MAX_COLUMN_COUNT);
+    // Just under 100, so that rounding cannot wrap the last column.
+    const columnStyle = { width: `${99.9 / columnCount}%` } as const;
     return (
         <View style={layout.stack}>
-            <Text tone="neutral" centered>
-                {summarizeCells(cells)}
-            </Text>
+            <GridLegend cells={cells} />
             <View style={styles.grid}>
                 {cells.map((cell) => (
                     <View key={cell.itemIndex} style={[styles.column, columnStyle]}>
@@ -48,57 +37,29 @@ export function QuestionGrid({ cells, currentIndex, onSelect }: QuestionGridProp
     );
 }
 
-/** Returns "12 answered · 78 unanswered · 2 flagged". */
-function summarizeCells(cells: readonly GridCell[]): string {
-    const statusCounts = Object.entries(QUESTION_STATUSES).map(([status, { label }]) => ({
-        label: label.toLowerCase(),
+interface GridLegendProps {
+    cells: readonly GridCell[];
+}
+
+function GridLegend({ cells }: GridLegendProps): ReactElement {
+    const statusEntries = Object.entries(QUESTION_STATUSES).map(([status, badge]) => ({
+        badge,
         count: cells.filter((cell) => cell.status === status).length,
     }));
-    return [...statusCounts, { label: 'flagged', count: cells.filter((cell) => cell.isFlagged).length }]
-        .filter(({ count }) => count > 0)
-        .map(({ label, count }) => `${count} ${label}`)
-        .join(' · ');
-}
-
-interface QuestionCellProps extends GridCell {
-    isCurrent: boolean;
-    onSelect(itemIndex: number): void;
-}
-
-function QuestionCell({ itemIndex, status, isFlagged, isCurrent, onSelect }: QuestionCellProps): ReactElement {
-    const palette = usePalette();
-    const { label, tone, icon } = QUESTION_STATUSES[status];
-    const colors = useSurfaceColors(tone);
-    const nameParts = [`Question ${itemIndex + 1}`, label, isFlagged && 'Flagged', isCurrent && 'Current'];
+    const flaggedEntry = { badge: FLAGGED_LABEL, count: cells.filter((cell) => cell.isFlagged).length };
     return (
-        <Touchable
-            aria-label={nameParts.filter(Boolean).join(', ')}
-            onPress={() => onSelect(itemIndex)}
-            style={[
-                styles.cell,
-                colors,
-                status === 'unanswered' && styles.unansweredCell,
-                isCurrent && [styles.currentCell, { borderColor: palette.text }],
-            ]}
-        >
-            <Text variant="action" tone={tone}>
-                {itemIndex + 1}
-            </Text>
-            {icon && status !== 'correct' && <Icon glyph={icon} size="small" tone={tone} />}
-            {isFlagged && (
-                <View style={[styles.flag, { backgroundColor: palette.tint.streak }]}>
-                    <Icon glyph={Flag} size="small" tone="streak" />
-                </View>
-            )}
-        </Touchable>
+        <View style={[layout.wrappingRow, styles.legend]}>
+            {[...statusEntries, flaggedEntry]
+                .filter(({ count }) => count > 0)
+                .map(({ badge, count }) => (
+                    <Badge key={badge.label} {...badge} label={`${count} ${badge.label.toLowerCase()}`} />
+                ))}
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
+    legend: { justifyContent: 'center' },
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_INSET },
     column: { padding: CELL_INSET },
-    cell: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: CORNER.control },
-    unansweredCell: { borderStyle: 'dashed' },
-    currentCell: { borderWidth: 2, borderStyle: 'solid' },
-    flag: { position: 'absolute', top: -6, right: -5, padding: 2, borderRadius: CORNER.round },
 });

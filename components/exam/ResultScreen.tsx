@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useProgress } from '../../hooks/useStudyData';
 import { findExamResult } from '../../lib/exam/examResults';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Banner } from '../ui/Banner';
 import { Screen } from '../ui/Screen';
 import { TitleBar } from '../ui/TitleBar';
@@ -11,11 +12,10 @@ import { ReviewLinks } from './ReviewLinks';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { WeakObjectivesPanel } from './WeakObjectivesPanel';
 
-/** The scores of one result. It holds no question text, so it needs no exam file and no unlock. */
+/** The scores of one result. It holds no question text, so it needs no unlock. */
 export function ResultScreen(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>();
     const result = findExamResult(useProgress(), id);
-    const isAfterFirstPaint = useDeferredValue(true, false);
     if (!result) {
         return <NotFoundScreen />;
     }
@@ -25,7 +25,9 @@ export function ResultScreen(): ReactElement {
             <ResultSummary result={result} />
             <ReviewLinks result={result} />
             <WeakObjectivesPanel answers={result.answers} />
-            {isAfterFirstPaint && <ScoreBreakdown answers={result.answers} />}
+            <AfterFirstPaint>
+                <ScoreBreakdown answers={result.answers} />
+            </AfterFirstPaint>
         </Screen>
     );
 }

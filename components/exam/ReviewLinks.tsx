@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { useServices } from '../../contexts/ServicesContext';
+import { usePreload } from '../../hooks/usePreload';
 import { ANSWER_FILTERS, filterAnswerIndexes } from '../../lib/exam/answers';
 import type { ExamResult } from '../../lib/exam/examResults';
 import { LinkRow } from '../ui/LinkRow';
@@ -12,6 +14,7 @@ interface ReviewLinksProps {
 }
 
 export function ReviewLinks({ result }: ReviewLinksProps): ReactElement {
+    usePreload(useServices().content.examForms);
     const links = ANSWER_FILTERS.map((filter) => ({
         filter,
         count: filterAnswerIndexes(result.answers, filter).length,

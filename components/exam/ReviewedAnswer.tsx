@@ -1,5 +1,4 @@
 import FilePen from 'lucide-react-native/icons/file-pen';
-import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCatalog } from '../../hooks/useContent';
@@ -13,7 +12,7 @@ import { Badge } from '../ui/Badge';
 import { layout } from '../ui/layout';
 import { StatusMessage } from '../ui/StatusMessage';
 import { Text } from '../ui/Text';
-import { QUESTION_STATUSES } from './examLabels';
+import { FLAGGED_LABEL, QUESTION_STATUSES } from './examLabels';
 
 interface ReviewedAnswerProps {
     answer: ExamAnswer;
@@ -31,7 +30,7 @@ export const ReviewedAnswer = memo(function ReviewedAnswer({ answer, item, seed 
         <>
             <View style={layout.wrappingRow}>
                 <Badge {...status} label={label} />
-                {answer.isFlagged && <Badge tone="streak" icon={Flag} label="Flagged" />}
+                {answer.isFlagged && <Badge {...FLAGGED_LABEL} />}
                 {objective && (
                     <Text variant="caption" tone="neutral" style={layout.shrink}>
                         {`${objective.id} · ${objective.title}`}

@@ -1,9 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import Flag from 'lucide-react-native/icons/flag';
-import FlagOff from 'lucide-react-native/icons/flag-off';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useCallback, useState, type ReactElement } from 'react';
-import { usePalette } from '../../contexts/PaletteContext';
 import { useExamSession } from '../../hooks/useExamSession';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { ExamForm } from '../../lib/content/examTypes';
@@ -12,10 +9,12 @@ import type { Sitting } from '../../lib/exam/sitting';
 import { ItemInput } from '../exercise/ItemInput';
 import { ItemScrollView } from '../exercise/ItemScrollView';
 import { QuestionPrompt } from '../question/QuestionPrompt';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { IconButton } from '../ui/IconButton';
 import { KeyboardShortcuts } from '../ui/KeyboardShortcuts';
 import { Screen } from '../ui/Screen';
 import { SessionBar } from '../ui/SessionBar';
+import { FlagButton } from './FlagButton';
 import { Pager } from './Pager';
 import { SittingSheet, type SittingSheetName } from './SittingSheet';
 import { SittingStatus } from './SittingStatus';
@@ -29,7 +28,6 @@ interface SittingViewProps {
 
 /** The exam itself. It shows no objective, since that can give an answer away. */
 export function SittingView({ form, sitting }: SittingViewProps): ReactElement {
-    const palette = usePalette();
     const [state, session] = useExamSession(form, sitting);
     const { itemIndex, answers, isExpired, failedWrite } = state;
     const [sheetName, setSheetName] = useState<SittingSheetName | null>(null);
@@ -51,18 +49,12 @@ export function SittingView({ form, sitting }: SittingViewProps): ReactElement {
             doneLabel="Exit"
             onDone={confirmExit}
         >
-            <IconButton
-                icon={isFlagged ? FlagOff : Flag}
-                label={isFlagged ? 'Remove flag' : 'Flag for review'}
-                tone={isFlagged ? 'streak' : undefined}
-                style={isFlagged && { backgroundColor: palette.tint.streak }}
-                onPress={session.toggleFlag}
-            />
+            <FlagButton isFlagged={isFlagged} onPress={session.toggleFlag} />
             <IconButton icon={LayoutGrid} label="All questions" onPress={() => setSheetName('grid')} />
         </SessionBar>
     );
     const footer = (
-        <>
+        <DoubleTapGuard>
             {failedWrite && <WriteFailureBanner failedWrite={failedWrite} session={session} />}
             <Pager
                 position={itemIndex}
@@ -71,7 +63,7 @@ export function SittingView({ form, sitting }: SittingViewProps): ReactElement {
                 onMove={session.showItem}
                 onFinish={() => setSheetName('submit')}
             />
-        </>
+        </DoubleTapGuard>
     );
     return (
         <Screen scrolls={false} header={header} footer={footer}>

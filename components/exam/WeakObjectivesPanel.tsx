@@ -6,6 +6,7 @@ import { useCatalog } from '../../hooks/useContent';
 import { useIsPro } from '../../hooks/useRecord';
 import type { ExamAnswer } from '../../lib/exam/answers';
 import { findWeakObjectives, selectWeakCardIds } from '../../lib/exam/weakObjectives';
+import { formatPercent } from '../../lib/format/numbers';
 import { readStudyData } from '../../lib/study/studyData';
 import { openStudySession } from '../shell/navigation';
 import { Button } from '../ui/Button';
@@ -22,9 +23,10 @@ export function WeakObjectivesPanel({ answers }: WeakObjectivesPanelProps): Reac
     const store = useUserStore();
     const catalog = useCatalog();
     const showToast = useToast();
-    const objectives = findWeakObjectives({ catalog, isPro: useIsPro() }, answers);
+    const scores = findWeakObjectives({ catalog, isPro: useIsPro() }, answers);
 
     function studyObjectives(): void {
+        const objectives = scores.map((score) => score.objective);
         const cardIds = selectWeakCardIds(readStudyData(store, catalog), objectives);
         if (cardIds.length > 0) {
             openStudySession({ cardIds });
@@ -33,14 +35,17 @@ export function WeakObjectivesPanel({ answers }: WeakObjectivesPanelProps): Reac
         }
     }
 
-    if (objectives.length === 0) {
+    if (scores.length === 0) {
         return null;
     }
     return (
         <Panel title="Where you lost the most points">
             <View style={layout.tightStack}>
-                {objectives.map(({ id, title }) => (
-                    <Text key={id}>{`${id} ${title}`}</Text>
+                {scores.map(({ objective, ratio }) => (
+                    <View key={objective.id} accessible style={layout.spreadRow}>
+                        <Text style={layout.shrink}>{`${objective.id} ${objective.title}`}</Text>
+                        <Text tone="neutral">{formatPercent(ratio)}</Text>
+                    </View>
                 ))}
             </View>
             <Button label="Study weak objectives" onPress={studyObjectives} />

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Check from 'lucide-react-native/icons/check';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import Contrast from 'lucide-react-native/icons/contrast';
 import Flag from 'lucide-react-native/icons/flag';
 import List from 'lucide-react-native/icons/list';
 import X from 'lucide-react-native/icons/x';
@@ -14,9 +14,9 @@ export type QuestionStatus = Completion | Outcome;
 
 export const QUESTION_STATUSES: Record<QuestionStatus, TonedLabel & { icon?: LucideIcon }> = {
     answered: { label: 'Answered', tone: 'accent' },
-    incomplete: { label: 'Incomplete', tone: 'caution', icon: Contrast },
+    incomplete: { label: 'Incomplete', tone: 'caution', icon: ChartPie },
     correct: { label: 'Correct', tone: 'positive', icon: Check },
-    partial: { label: 'Partly correct', tone: 'caution', icon: Contrast },
+    partial: { label: 'Partly correct', tone: 'caution', icon: ChartPie },
     incorrect: { label: 'Incorrect', tone: 'negative', icon: X },
     unanswered: { label: 'Unanswered', tone: 'neutral' },
 };
@@ -26,3 +26,5 @@ export const ANSWER_FILTER_LABELS: Record<AnswerFilter, { title: string; icon: L
     flagged: { title: 'Flagged questions', icon: Flag },
     all: { title: 'All questions', icon: List },
 };
+
+export const FLAGGED_LABEL = { label: 'Flagged', tone: 'streak', icon: Flag } as const;

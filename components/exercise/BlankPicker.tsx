@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
@@ -25,6 +25,8 @@ interface BlankPickerProps {
     scrollsIntoView: boolean;
     onToggle(): void;
     onChoose(optionIndex: number): void;
+    /** Drawn below the options. */
+    children: ReactNode;
 }
 
 /** A blank with its label. Its options unfold beneath it, so nothing covers the prompt or the other blanks. */
@@ -36,6 +38,7 @@ export function BlankPicker({
     scrollsIntoView,
     onToggle,
     onChoose,
+    children,
 }: BlankPickerProps): ReactElement {
     const palette = usePalette();
     const scrollIntoView = useScrollIntoView();
@@ -82,6 +85,7 @@ export function BlankPicker({
                             />
                         ))}
                     </View>
+                    {children}
                     <OptionShortcuts optionOrder={blank.optionOrder} onChoose={onChoose} />
                 </DoubleTapGuard>
             )}

@@ -5,6 +5,7 @@ import { fillBlank, getBlankValue } from '../../lib/exam/responses';
 import { BlankPicker } from './BlankPicker';
 import { FieldGroups } from './FieldGroups';
 import type { ItemInputProps } from './itemProps';
+import { ShowQuestionButton } from './ShowQuestionButton';
 
 /** The blanks of a match or table item. One is open at a time, and filling it opens the next: one tap per blank. */
 export function BlanksInput({ item, seed, response, onChange }: ItemInputProps<MatchItem | TableItem>): ReactElement {
@@ -13,6 +14,8 @@ export function BlanksInput({ item, seed, response, onChange }: ItemInputProps<M
     const [openIndex, setOpenIndex] = useState(() => findNextEmptyBlank(blanks, response)?.blankIndex);
     // The blank that is open at first must not scroll the prompt away.
     const [hasInteracted, setHasInteracted] = useState(false);
+    // A match entry without an exhibit can be answered from its own text.
+    const dependsOnQuestion = item.type === 'table' || item.exhibit !== undefined;
 
     function openBlank(blank: BlankField | undefined): void {
         setOpenIndex(blank?.blankIndex);
@@ -36,7 +39,9 @@ export function BlanksInput({ item, seed, response, onChange }: ItemInputProps<M
                 scrollsIntoView={hasInteracted}
                 onToggle={() => openBlank(isOpen ? undefined : blank)}
                 onChoose={(optionIndex) => chooseOption(blank, optionIndex)}
-            />
+            >
+                {dependsOnQuestion && blank !== blanks[0] && <ShowQuestionButton question={item} />}
+            </BlankPicker>
         );
     }
 

@@ -1,11 +1,10 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, ICON_SIZE } from '../../constants/theme';
+import { usePalette } from '../../contexts/PaletteContext';
 import type { ChoiceItem } from '../../lib/content/examTypes';
 import { getOptionOrder } from '../../lib/exam/displayOrder';
 import { AnswerOption } from '../question/AnswerOption';
-import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import type { ItemInputProps } from './itemProps';
 import { OptionShortcuts } from './OptionShortcuts';
@@ -24,7 +23,7 @@ export function ChoiceInput({ item, seed, response, onChange }: ItemInputProps<C
                         aria-checked={isSelected}
                         text={item.options[optionIndex]}
                         isSelected={isSelected}
-                        leading={isSelected ? <Icon glyph={CircleDot} tone="accent" /> : <Icon glyph={Circle} />}
+                        leading={<RadioIndicator isSelected={isSelected} />}
                         onPress={() => chooseOption(optionIndex)}
                     />
                 );
@@ -33,3 +32,17 @@ export function ChoiceInput({ item, seed, response, onChange }: ItemInputProps<C
         </View>
     );
 }
+
+interface RadioIndicatorProps {
+    isSelected: boolean;
+}
+
+function RadioIndicator({ isSelected }: RadioIndicatorProps): ReactElement {
+    const borderColor = usePalette().foreground[isSelected ? 'accent' : 'neutral'];
+    return <View style={[styles.indicator, isSelected && styles.selectedIndicator, { borderColor }]} />;
+}
+
+const styles = StyleSheet.create({
+    indicator: { width: ICON_SIZE.regular, height: ICON_SIZE.regular, borderWidth: 2, borderRadius: CORNER.round },
+    selectedIndicator: { borderWidth: 6 },
+});

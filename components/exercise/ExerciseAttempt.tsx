@@ -14,6 +14,7 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
 import { TitleBar } from '../ui/TitleBar';
 import { ItemExplanation } from './ItemExplanation';
 import { ItemInput } from './ItemInput';
@@ -33,7 +34,15 @@ export function ExerciseAttempt({ exercise, nextExerciseId, onRestart }: Exercis
     const [response, setResponse] = useState(EMPTY_RESPONSE);
     const [phase, setPhase] = useState<'answering' | 'checked'>('answering');
     const [hasSaveFailed, setHasSaveFailed] = useState(false);
-    const header = <TitleBar title={exercise.title} dismissIcon="close" />;
+    const header = <TitleBar title="Exercise" dismissIcon="close" />;
+    const question = (
+        <>
+            <Text variant="action" tone="accent">
+                {exercise.title}
+            </Text>
+            <QuestionPrompt question={exercise} headingLevel={2} />
+        </>
+    );
 
     function saveResult(): void {
         setHasSaveFailed(false);
@@ -52,7 +61,7 @@ export function ExerciseAttempt({ exercise, nextExerciseId, onRestart }: Exercis
         return (
             <Screen scrolls={false} header={header} footer={checkButton}>
                 <ItemScrollView key={phase}>
-                    <QuestionPrompt question={exercise} headingLevel={2} />
+                    {question}
                     <ItemInput item={exercise} seed={seed} response={response} onChange={setResponse} />
                 </ItemScrollView>
             </Screen>
@@ -87,7 +96,7 @@ export function ExerciseAttempt({ exercise, nextExerciseId, onRestart }: Exercis
                         action={{ label: 'Save again', onPress: saveResult }}
                     />
                 )}
-                <QuestionPrompt question={exercise} headingLevel={2} />
+                {question}
                 <ItemExplanation item={exercise} seed={seed} response={response} />
             </ItemScrollView>
         </Screen>

@@ -3,7 +3,7 @@ import { isObjectiveUnlocked } from '../purchase/locks';
 import { getRetrievabilityAt } from '../scheduling/scheduler';
 import { getActiveCards, type StudyData } from '../study/studyData';
 import type { ExamAnswer } from './answers';
-import { computeObjectiveScores, type Score } from './scoreBreakdown';
+import { computeObjectiveScores, type ObjectiveScore, type Score } from './scoreBreakdown';
 
 const MAX_WEAK_OBJECTIVES = 5;
 const SESSION_CARD_COUNT = 25;
@@ -12,13 +12,12 @@ const SESSION_CARD_COUNT = 25;
 export function findWeakObjectives(
     { catalog, isPro }: Pick<StudyData, 'catalog' | 'isPro'>,
     answers: readonly ExamAnswer[],
-): Objective[] {
+): ObjectiveScore[] {
     const getLostPoints = (score: Score): number => score.itemCount - score.points;
     return computeObjectiveScores(catalog, answers)
         .filter(({ objective, ratio }) => ratio < 1 && isObjectiveUnlocked(catalog, objective.id, isPro))
         .sort((left, right) => getLostPoints(right) - getLostPoints(left) || left.ratio - right.ratio)
-        .slice(0, MAX_WEAK_OBJECTIVES)
-        .map(({ objective }) => objective);
+        .slice(0, MAX_WEAK_OBJECTIVES);
 }
 
 /** A session's cards, shared equally among `objectives`: lowest recall first, and core cards first among equals. */
