@@ -33,6 +33,20 @@ export async function answerItem(page, item, { response = getAnswerKey(item), ac
     }
 }
 
+export function getRow(page, text) {
+    return page.getByRole('button').filter({ hasText: text });
+}
+
+export async function jumpToQuestion(page, itemIndex) {
+    await getButton(page, 'All questions').click();
+    await page.getByRole('button', { name: `Question ${itemIndex + 1},` }).click();
+}
+
+export async function openSubmitSheet(page) {
+    await getButton(page, 'All questions').click();
+    await getButton(page, 'Finish exam').click();
+}
+
 /** Moves the focus to `control` with Tab, then presses Enter. */
 export async function activateByKeyboard(control) {
     const { keyboard } = control.page();
