@@ -4,7 +4,7 @@ import type { Card } from '../../lib/content/types';
 import { PanelList } from '../ui/PanelList';
 import { CardRow } from './CardRow';
 
-const INITIAL_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 4;
 
 interface CardListProps {
     cards: readonly Card[];
@@ -20,6 +20,8 @@ export function CardList({ cards, showsAnswers, header, ref }: CardListProps): R
         <PanelList
             ref={ref}
             data={cards}
+            // Index keys let a keystroke update the rows in place, which costs less than mounting new ones.
+            keyExtractor={(_card, index) => String(index)}
             renderItem={({ item }) => <CardRow card={item} showsAnswer={showsAnswers} />}
             ListHeaderComponent={header}
             initialNumToRender={INITIAL_ROW_COUNT}

@@ -2,7 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useReportDraft } from '../../hooks/useReportDraft';
 import type { Card } from '../../lib/content/types';
 import { ReportSheetContent } from '../reports/ReportSheetContent';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { CardActions } from './CardActions';
 
 interface CardMenuSheetProps {
@@ -19,7 +21,14 @@ export function CardMenuSheet({ card, onClose }: CardMenuSheetProps): ReactEleme
             {isReporting ? (
                 <ReportSheetContent card={card} draft={draft} onClose={onClose} />
             ) : (
-                <CardActions card={card} onReport={() => setIsReporting(true)} onClose={onClose} />
+                <>
+                    <Text tone="neutral" numberOfLines={2}>
+                        {card.prompt}
+                    </Text>
+                    <DoubleTapGuard>
+                        <CardActions card={card} onReport={() => setIsReporting(true)} onClose={onClose} />
+                    </DoubleTapGuard>
+                </>
             )}
         </Sheet>
     );

@@ -21,7 +21,8 @@ interface CardRowProps {
 
 /** One card on a panel of its own. CardList spaces and virtualizes these rows. */
 export const CardRow = memo(function CardRow({ card, showsAnswer = false }: CardRowProps): ReactElement {
-    const [isMenuOpen, setIsMenuOpen] = useState(false);
+    // An open menu keeps its card when the list gives this row another.
+    const [menuCard, setMenuCard] = useState<Card | null>(null);
 
     function openDetails(): void {
         Keyboard.dismiss();
@@ -30,7 +31,7 @@ export const CardRow = memo(function CardRow({ card, showsAnswer = false }: Card
 
     function openMenu(): void {
         Keyboard.dismiss();
-        setIsMenuOpen(true);
+        setMenuCard(card);
     }
 
     function handleLongPress(): void {
@@ -63,7 +64,7 @@ export const CardRow = memo(function CardRow({ card, showsAnswer = false }: Card
                 onPress={openMenu}
                 style={styles.menuButton}
             />
-            {isMenuOpen && <CardMenuSheet card={card} onClose={() => setIsMenuOpen(false)} />}
+            {menuCard && <CardMenuSheet card={menuCard} onClose={() => setMenuCard(null)} />}
         </Panel>
     );
 });

@@ -1,5 +1,4 @@
 import Lock from 'lucide-react-native/icons/lock';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
@@ -7,17 +6,18 @@ import { useCatalog } from '../../hooks/useContent';
 import { useIsPro } from '../../hooks/useRecord';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { useProgress } from '../../hooks/useStudyData';
-import { formatCount } from '../../lib/format/numbers';
-import { filterCards, hasActiveFilter, NO_FILTERS, type CardFilters } from '../../lib/search/cardFilters';
+import { formatCount, formatNumber } from '../../lib/format/numbers';
+import { filterCards, NO_FILTERS, type CardFilters } from '../../lib/search/cardFilters';
 import type { SearchResults } from '../../lib/search/searchIndex';
 import { CardList } from '../cards/CardList';
 import { openPaywall } from '../shell/navigation';
-import { Button } from '../ui/Button';
-import { LinkRow } from '../ui/LinkRow';
-import { RowGroup } from '../ui/RowGroup';
-import { StatusMessage } from '../ui/StatusMessage';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { DefinitionPanel } from './DefinitionPanel';
 import { FilterBar } from './FilterBar';
+import { NoCardsMessage } from './NoCardsMessage';
 import { ResultCount } from './ResultCount';
 import type { SearchScope } from './searchScopes';
 import { SessionButtons } from './SessionButtons';
@@ -46,42 +46,32 @@ export const CardResults = memo(function CardResults({
         () => filterCards(items, filters, { catalog, progress, isPro }),
         [items, filters, catalog, progress, isPro],
     );
-    const isFiltered = hasActiveFilter(filters);
 
     const header = (
         <View style={styles.header}>
             <FilterBar filters={filters} onChange={onChangeFilters} />
             {results.definitions.length > 0 && <DefinitionPanel entries={results.definitions} />}
-            {lockedCount > 0 && (
-                <RowGroup>
-                    <LinkRow
-                        icon={Lock}
-                        title={`${formatCount(lockedCount, cards.length > 0 ? 'more card' : 'card')} in locked domains`}
-                        onPress={openPaywall}
-                    />
-                </RowGroup>
-            )}
             {activeCardIds.length > 0 && <SessionButtons cardIds={activeCardIds} />}
-            {cards.length > 0 && (
-                <ResultCount label={formatCount(cards.length, 'card')} isApproximate={isApproximate} />
-            )}
-            {cards.length + lockedCount === 0 && (
-                <StatusMessage
-                    icon={SearchX}
-                    title="No cards found"
-                    message={isFiltered ? 'No card fits these filters.' : 'Check the spelling, or try fewer words.'}
-                >
-                    {isFiltered && (
-                        <Button variant="outlined" label="Clear filters" onPress={() => onChangeFilters(NO_FILTERS)} />
+            {cards.length > 0 ? (
+                <View style={[layout.spreadRow, lockedCount > 0 && styles.countsWithButton]}>
+                    <ResultCount label={formatCount(cards.length, 'card')} isApproximate={isApproximate} />
+                    {lockedCount > 0 && (
+                        <Touchable onPress={openPaywall} style={styles.lockedButton}>
+                            <Icon glyph={Lock} size="small" tone="accent" />
+                            <Text variant="tag" tone="accent" style={layout.shrink}>
+                                {`${formatNumber(lockedCount)} more in locked domains`}
+                            </Text>
+                        </Touchable>
                     )}
-                    {hasQuery && results.glossary.items.length > 0 && (
-                        <Button
-                            variant="outlined"
-                            label="See glossary matches"
-                            onPress={() => onChangeScope('glossary')}
-                        />
-                    )}
-                </StatusMessage>
+                </View>
+            ) : (
+                <NoCardsMessage
+                    lockedCount={lockedCount}
+                    filters={filters}
+                    hasGlossaryMatches={hasQuery && results.glossary.items.length > 0}
+                    onClearFilters={() => onChangeFilters(NO_FILTERS)}
+                    onShowGlossary={() => onChangeScope('glossary')}
+                />
             )}
         </View>
     );
@@ -90,4 +80,13 @@ export const CardResults = memo(function CardResults({
 
 const styles = StyleSheet.create({
     header: { gap: SPACE.sm },
+    // The button's touch target already spaces the line.
+    countsWithButton: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm },
+    lockedButton: {
+        flexDirection: 'row',
+        flexShrink: 1,
+        alignItems: 'center',
+        gap: SPACE.xs,
+        paddingHorizontal: SPACE.xs,
+    },
 });

@@ -17,5 +17,5 @@ export function ResultCount({ label, isApproximate }: ResultCountProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-    count: { marginTop: SPACE.xs, paddingHorizontal: SPACE.xs },
+    count: { paddingHorizontal: SPACE.xs, paddingVertical: 2 },
 });

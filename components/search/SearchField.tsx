@@ -30,7 +30,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
                 ref={inputRef}
                 role="searchbox"
                 aria-label="Search cards and the glossary"
-                placeholder="Term, acronym or port"
+                placeholder="Find a term"
                 placeholderTextColor={palette.foreground.neutral}
                 keyboardAppearance={palette.scheme}
                 autoCapitalize="none"

@@ -1,6 +1,6 @@
 import type { CardState } from '../scheduling/scheduler';
 
-const FREQUENT_LAPSE_COUNT = 4;
+export const FREQUENT_LAPSE_COUNT = 4;
 
 /** True for a card that the app shows as "Keeps slipping". */
 export function hasFrequentLapses(cardState: CardState | undefined): boolean {

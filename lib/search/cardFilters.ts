@@ -1,7 +1,7 @@
 import { hasFrequentLapses } from '../cardHistory/lapses';
-import { getObjective } from '../content/lookups';
+import { getDomainObjectives } from '../content/lookups';
 import type { CardSummary } from '../content/types';
-import { isCardStarred, isCardSuspended } from '../journal/progress';
+import { isCardStarred, isCardSuspended, type Progress } from '../journal/progress';
 import { isObjectiveUnlocked } from '../purchase/locks';
 import { getStateName, type CardStateName } from '../scheduling/scheduler';
 import type { StudyData } from '../study/studyData';
@@ -40,24 +40,27 @@ export function hasActiveFilter(filters: CardFilters): boolean {
 export function filterCards<Item extends CardSummary>(
     candidates: readonly Item[],
     filters: CardFilters,
-    data: FilterData,
+    { catalog, progress, isPro }: FilterData,
 ): FilteredCards<Item> {
-    const matches = candidates.filter((card) => matchesFilters(card, filters, data));
-    const cards = matches.filter((card) => isObjectiveUnlocked(data.catalog, card.objectiveId, data.isPro));
+    const objectives = filters.domainId === null ? catalog.objectives : getDomainObjectives(catalog, filters.domainId);
+    const objectiveIds = new Set(objectives.map((objective) => objective.id));
+    const unlockedObjectiveIds = new Set([...objectiveIds].filter((id) => isObjectiveUnlocked(catalog, id, isPro)));
+    const matches = candidates.filter(
+        (card) => objectiveIds.has(card.objectiveId) && matchesProgressFilters(card.id, filters, progress),
+    );
+    const cards = matches.filter((card) => unlockedObjectiveIds.has(card.objectiveId));
     return {
         cards,
-        activeCardIds: cards.map((card) => card.id).filter((cardId) => !isCardSuspended(data.progress, cardId)),
+        activeCardIds: cards.map((card) => card.id).filter((cardId) => !isCardSuspended(progress, cardId)),
         lockedCount: matches.length - cards.length,
     };
 }
 
-function matchesFilters(card: CardSummary, filters: CardFilters, { catalog, progress }: FilterData): boolean {
-    const cardState = progress.cardStates.get(card.id);
+function matchesProgressFilters(cardId: string, filters: CardFilters, progress: Progress): boolean {
     return (
-        (filters.domainId === null || getObjective(catalog, card.objectiveId).domainId === filters.domainId) &&
-        (filters.stateName === null || getStateName(cardState) === filters.stateName) &&
-        (!filters.starred || isCardStarred(progress, card.id)) &&
-        (!filters.suspended || isCardSuspended(progress, card.id)) &&
-        (!filters.frequentLapses || hasFrequentLapses(cardState))
+        (filters.stateName === null || getStateName(progress.cardStates.get(cardId)) === filters.stateName) &&
+        (!filters.starred || isCardStarred(progress, cardId)) &&
+        (!filters.suspended || isCardSuspended(progress, cardId)) &&
+        (!filters.frequentLapses || hasFrequentLapses(progress.cardStates.get(cardId)))
     );
 }
