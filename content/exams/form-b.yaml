@@ -26,7 +26,7 @@ items:
   - id: b-replace-mail-gateway
     objective: "1.3"
     type: order
-    prompt: You are replacing a company's mail gateway as a normal change. The change board will consider only requests that come with test results, and the tests are designed around the systems that could be affected. Put the steps in order.
+    prompt: You are replacing a company's mail gateway as a normal change, and no work on it may start until it is logged. The change board will approve it only after seeing test results, and the tests are designed around the systems that could be affected. Put the steps in order.
     steps:
       - text: Open a request that names the owner and the purpose
         note: The request creates the record to which all of the later evidence is attached.
@@ -150,7 +150,7 @@ items:
       - text: Hired attackers and the monitoring team share a room, improving each alert before trying the next technique.
         category: Integrated penetration test
         note: Offense and defense are cooperating in real time, which is also called purple teaming.
-    explanation: Ask who performs the work and to whom they answer. Independence grows from self-assessment through internal audit to outside review, and only a regulator can compel one. None of these activities tries to get past doors or guards.
+    explanation: Ask who performs the work and to whom they answer. Independence grows from self-assessment through internal audit to outside review, and a regulator acts by law and needs no invitation. None of these activities tries to get past doors or guards.
 
   - id: b-discourage-record-snooping
     objective: "1.1"
@@ -188,16 +188,16 @@ items:
   - id: b-fire-exit-propped-open
     objective: "1.2"
     type: choice
-    prompt: A data center has an access control vestibule at its main entrance. Testers walk in through a fire exit that staff wedge open during breaks. The exit must always open freely from the inside. Which addition best addresses the finding?
-    answer: A door sensor that alerts the guards when the exit stays open
-    explanation: Strong controls at one entrance are worth little if another can be left open. Where safety rules forbid a barrier, use detection that brings an immediate response.
+    prompt: Testers get into a data center twice. First they follow an employee through the badge-controlled entrance, and then they use a fire exit that staff wedge open during breaks. Which pair of controls, for the entrance and the exit in that order, best addresses the findings?
+    answer: A vestibule and a contact sensor
+    explanation: Tailgating is stopped by admitting one person at a time, and not by asking that person for more proof. A fire exit must open freely from inside, so it needs a sensor that alerts the guards when it stays open.
     wrong:
-      - option: A badge reader with a PIN pad on the outside of that door
-        note: A reader is irrelevant while the door is standing open.
-      - option: A camera whose recordings are reviewed every week
-        note: The intruder would be seen days after leaving.
-      - option: A row of bollards along the path that leads to the door
-        note: Bollards stop vehicles and let people walk between them.
+      - option: A vestibule and a badge reader
+        note: A reader on the fire exit is irrelevant while the door is standing open.
+      - option: A biometric lock and a contact sensor
+        note: The employee would pass the stronger check, and the testers would still follow.
+      - option: A biometric lock and a badge reader
+        note: Both authenticate whoever opens a door, and the testers opened neither one.
     source: NIST SP 800-53 Rev. 5, PE-6(1)
 
   - id: b-fewer-prompts-more-scrutiny
@@ -312,21 +312,21 @@ items:
   - id: b-animal-testing-leak
     objective: "2.1"
     type: choice
-    prompt: Intruders copy a cosmetics company's animal testing records and send them to newspapers under a group name and logo. They promise further leaks until the testing ends and ignore the company's offer of money. None of them has ever had dealings with the company. What is the most likely motivation?
-    answer: Philosophical beliefs
-    explanation: Seeking publicity and demanding a change in conduct are the marks of hacktivism. The data is a means of pressure for a cause and not something to sell or use.
+    prompt: Intruders have copied a cosmetics company's animal testing records. Analysts are deciding whether the actor is a hacktivist group or organized crime. Which development would point most strongly to hacktivists?
+    answer: The files are published in full with no prior contact
+    explanation: Both actors use leaks and publicity, so look at what the leak achieves. Criminals hold data back because it is their means of getting paid, while a group with a cause gains most by releasing it.
     wrong:
-      - option: Financial gain
-        note: They were offered payment and showed no interest.
-      - option: Industrial espionage
-        note: A spy keeps both the theft and the material secret.
-      - option: Personal revenge
-        note: Revenge needs a grievance of one's own, and they have no history with the company.
+      - option: A sample appears on a leak site beside a countdown
+        note: A sample and a deadline are the usual way to press a victim for payment.
+      - option: The company's website is hit by a DDoS attack
+        note: Activists use floods as protest and extortionists as pressure, so it fits both.
+      - option: Customers are told to urge the company to negotiate
+        note: Contacting a victim's customers is a known way to force a ransom.
 
   - id: b-rented-flood
     objective: "2.1"
     type: choice
-    prompt: A town's website is knocked offline by a 200 Gbps flood. Police trace it to a $20 order on a point-and-click attack service, paid for with a personal card by someone who had asked in a forum what an IP address is. No message or demand was sent. Which threat actor is this?
+    prompt: A town's website is knocked offline three times by a 200 Gbps flood from thousands of addresses worldwide. Each flood lasts exactly five minutes, the length of the free trial at an attack-for-hire site. The method never varies, and the attacks end once the ISP applies a basic filter. No claim or demand is made. Which threat actor is most likely?
     answer: Unskilled attacker
     explanation: The size of an attack says little about the attacker, because powerful tools can be rented. Reliance on someone else's tool with no understanding of it defines the unskilled attacker.
     wrong:
@@ -335,7 +335,7 @@ items:
       - option: Hacktivist
         note: A protest would have come with a statement of its cause.
       - option: Nation-state
-        note: A state operation would not be bought with a traceable personal card.
+        note: A state would not depend on a free trial or give up at the first filter.
     source: RFC 4949, "script kiddy"
 
   - id: b-sign-of-deep-pockets
@@ -370,46 +370,57 @@ items:
   - id: b-picture-runs-script
     objective: "2.2"
     type: choice
-    prompt: A mail gateway blocks executables, archives and documents with macros but lets all pictures through. A user opens an attached picture, and her browser runs a script inside it that builds a fake sign-in page. No software flaw is exploited. Which file type was most likely attached?
-    answer: SVG
-    explanation: An SVG image is an XML document and may legitimately contain scripts, which run when the file is opened directly in a browser. Gateways should treat it as active content.
+    prompt: A mail gateway blocks executables, archives and documents with macros but lets all pictures through. A user opens the attached picture shown, and her fully patched browser displays a fake sign-in page. Which gateway change best addresses this vector?
+    exhibit: |
+      Name: voicemail.svg    Type: image/svg+xml
+
+      <svg width="1" height="1">
+        <script>location = atob("aHR0cHM6Ly9...")</script>
+      </svg>
+    answer: Treat vector images as active content
+    explanation: An SVG image is an XML document and may legitimately contain scripts, which run when the file is opened directly in a browser. A gateway should block or sanitize it as it would an attached web page.
     wrong:
-      - option: PNG
-        note: It can conceal data in its pixels, but a separate program has to extract and run it.
-      - option: JPEG
-        note: Its metadata can hold text, which a browser does not execute.
-      - option: GIF
-        note: Its animation is a series of frames and involves no code.
+      - option: Scan pictures for steganography
+        note: Nothing is hidden in pixels, since the code is ordinary markup that the browser runs.
+      - option: Strip camera metadata from all pictures
+        note: The script is part of the document's body and would survive.
+      - option: Decode QR codes and check their links
+        note: The picture shows no code for anyone to scan.
     source: MITRE ATT&CK T1027.017
 
   - id: b-display-screens-hijacked
     objective: "2.2"
     type: choice
-    prompt: A day after a contractor installs 40 advertising screens with the latest firmware, all of them show a stranger's video. Each screen's log records one remote administrator sign-in, successful on the first try. The contractor loaded content by USB and never opened the administration page. What was the most likely way in?
-    answer: Default credentials
-    explanation: If nobody has opened a device's administration page, its factory password is still in force, and such passwords are printed in public manuals. Changing them belongs in every installation checklist.
+    prompt: A contractor installs 40 advertising screens with current firmware. He sets a unique password on each one's web console, which is the only interface that he ever uses. A day later, all of them show a stranger's video, and each has a log like this one. What was the most likely way in?
+    exhibit: |
+      02:14:03 203.0.113.9 tcp/443 user=admin   failed
+      02:14:09 203.0.113.9 tcp/23  user=support accepted
+      02:14:31 playlist replaced
+    answer: Default credentials on an open service port
+    explanation: Devices often ship with more than one way in. A first-try success on all 40 screens, over a Telnet service that nobody configured, points to a factory account that the console's password change did not touch.
     wrong:
-      - option: Password brute force
-        note: Guessing would have left failed attempts in the logs.
-      - option: A phished contractor
-        note: The contractor had never set or used an administrator password to give away.
-      - option: Unsupported firmware
+      - option: Brute force against the web console's password
+        note: The console saw one failed attempt and no success.
+      - option: A password captured from cleartext traffic
+        note: The contractor never used Telnet, so no password had crossed it to be captured.
+      - option: An exploit for a flaw in unsupported firmware
         note: The firmware was current, and the intruder signed in normally.
     source: MITRE ATT&CK T1078.001
 
   - id: b-drivers-get-texts
     objective: "2.2"
     type: choice
-    prompt: Delivery drivers' passwords are being stolen through a fake shift-scheduling page. The mail gateway and the office web proxy show no trace of its address. The drivers say that they tapped a link in a short notice from a five-digit number on their own phones. Which technique was used?
-    answer: Smishing
-    explanation: Phishing by SMS reaches personal phones over the carrier's network and bypasses the company's mail and web filters. Training and phishing-resistant MFA still work there.
+    prompt: Delivery drivers get a short written notice from a five-digit number on their own phones, telling them to call about a missed shift. It contains no link. The person who answers talks them into reading out their passwords. Which techniques were used, in order?
+    answer: Smishing, then vishing
+    explanation: Phishing is named for its channel, and one attack can use several. A text that leads to a call bypasses the company's mail and web filters, and victims are less wary of a call that they placed themselves.
     wrong:
-      - option: Vishing
-        note: Nobody spoke to the drivers.
-      - option: Whaling
-        note: That targets senior executives, usually by email.
-      - option: Pharming
-        note: That redirects a correctly typed address, with no link to tap.
+      - option: Vishing, then smishing
+        note: That reverses the channels, since the text came before the conversation.
+      - option: Smishing, then pharming
+        note: Pharming redirects a browser to a false site, and the drivers visited none.
+      - option: Vishing, then whaling
+        note: The first contact was written, and drivers are not senior executives.
+    source: MITRE ATT&CK T1566.004
 
   - id: b-slow-response-probe
     objective: "2.3"
@@ -444,6 +455,7 @@ items:
         note: A hypervisor also stops running when the server is powered off.
       - option: End-of-life hardware
         note: The server is still supported, so fixes are available.
+    source: MITRE ATT&CK T1542.002
 
   - id: b-leftover-gpu-memory
     objective: "2.3"
@@ -531,7 +543,7 @@ items:
       - option: The server has been enrolled as a bot in a botnet
         note: A bot runs an attacker's code, and this server is only answering requests.
       - option: The server is the intended target of a SYN flood
-        note: A SYN flood uses TCP and fills the inbound side.
+        note: A SYN flood leaves TCP connections half open, and these are UDP requests that get answers.
       - option: The server's data is leaving through a DNS tunnel
         note: A tunnel delivers data to the attacker, while these replies go to a bystander who never asked.
     source: MITRE ATT&CK T1498.002
@@ -539,16 +551,16 @@ items:
   - id: b-wipe-after-departure
     objective: "2.4"
     type: choice
-    prompt: Exactly 90 days after a developer's account is deleted, a billing server erases its own tables. The server has no route to the internet, nobody was signed in, and no other host is affected. The commands came from a maintenance script that had run harmlessly every night for a year. What is the most likely cause?
-    answer: Logic bomb
-    explanation: A logic bomb is code planted in a legitimate program that stays inert until a condition is met, such as an account having been gone for a set time. Peer review of scripts is the main defense.
+    prompt: Exactly 90 days after a developer's account is deleted, a billing server erases its own tables. Nobody was signed in, the server made no outside connections, and no other host is affected. The commands came from a maintenance script that had run harmlessly every night for a year. Which control would most likely have prevented this?
+    answer: Peer review of each script change
+    explanation: This is a logic bomb, code planted in a legitimate program that stays inert until a condition is met. It is written for one victim and needs no further access, so the best chance to stop it is when it is added.
     wrong:
-      - option: Remote access Trojan
-        note: An operator would have needed a connection to send the order.
-      - option: Worm
-        note: Nothing spread to or from any other host.
-      - option: Ransomware
-        note: The data was destroyed with no offer to return it.
+      - option: Faster removal of departed users' access
+        note: The code was planted while he was employed and ran without his account.
+      - option: Signature-based antivirus
+        note: A few custom lines of ordinary database commands match no known malware.
+      - option: Egress filtering at the firewall
+        note: The trigger was local, so there was no command channel to block.
     source: NIST CSRC Glossary, "logic bomb" (CNSSI 4009-2015)
 
   - id: b-starttls-removed
@@ -605,31 +617,30 @@ items:
     objective: "2.5"
     type: choice
     prompt: A tester on an office LAN collects password hashes by answering the NetBIOS name broadcasts that PCs send when someone mistypes a server name. The PCs are fully patched, and every business application uses DNS. What is the best mitigation?
-    answer: Disable the unneeded protocol on the PCs
+    answer: Turn off that name service on the PCs
     explanation: The protocol is working as designed, so there is nothing to patch. When nothing depends on a legacy protocol, turning it off removes the whole avenue of attack.
     wrong:
       - option: Block its ports at the perimeter firewall
         note: The broadcasts and the replies stay within the LAN.
       - option: Sign the internal zone with DNSSEC
         note: The false answers do not come through DNS.
-      - option: Shorten the maximum password age
-        note: The tester could collect the new hashes just as easily.
+      - option: Turn on dynamic ARP inspection
+        note: The tester answers name queries from her own address and forges no ARP message.
     source: MITRE ATT&CK T1557.001
 
   - id: b-serverless-four-advisories
     objective: "3.1"
     type: choice
-    prompt: A team has moved its form-processing service from virtual machines to serverless functions. Four security advisories arrive in one week, each for a component that the service relies on. Which one must the team fix itself?
-    answer: A flaw in a PDF library packaged with the functions
-    explanation: Serverless computing hands the hardware, the OS and the platform to the provider. Whatever the customer uploads, including third-party libraries, is still the customer's to update.
+    prompt: A team has moved its public form-processing service from virtual machines to serverless functions. A PDF library packaged with the functions has a flaw and no fix yet, and four advisories each suggest a different stopgap. Which one can the team still apply?
+    answer: Refuse suspect uploads at the API gateway
+    explanation: Serverless computing hands the hosts and their operating system to the provider, so host-based controls are no longer available. The customer still controls its code, its permissions and what is allowed to reach the functions.
     wrong:
-      - option: A flaw in the kernel of the hosts that run the code
-        note: The team owned the kernel on its virtual machines, but the provider owns it now.
-      - option: A flaw in the hypervisor that separates tenants
-        note: Customers have no access to that layer in any cloud model.
-      - option: A flaw in the platform's event queue service
-        note: A managed service is patched by the company that operates it.
-    source: OWASP Secure Cloud Architecture Cheat Sheet, "PaaS"
+      - option: Block the exploit with a HIPS agent
+        note: There is no host on which the team could install an agent.
+      - option: Confine the process with an SELinux policy
+        note: Kernel policy belongs to whoever administers the OS, which is now the provider.
+      - option: Drop its traffic with a host-based firewall
+        note: The team had that control on its virtual machines and gave it up in the move.
 
   - id: b-protect-root-ca-host
     objective: "3.1"
@@ -649,31 +660,36 @@ items:
   - id: b-stores-stop-with-link
     objective: "3.1"
     type: choice
-    prompt: A grocery chain's registers depend on one central system for every sale. When that system failed, all 200 stores stopped trading. An architect proposes giving each store a server that can work alone. Which security drawback should be weighed against the gain in resilience?
-    answer: More systems to patch and physically protect
-    explanation: Decentralizing removes a single point of failure and multiplies the places that must be secured and kept consistent. Centralizing makes the opposite trade.
+    prompt: A grocery chain's registers depend on a system at headquarters for every sale. That system has never failed, but rural stores stop selling whenever their one network link does, and no second carrier or wireless service reaches them. Which design would keep those stores selling?
+    answer: Decentralized processing
+    explanation: A centralized service is only as available as the path to it. Letting each store work alone and synchronize later removes that dependence, at the price of many more systems to patch and physically protect.
     wrong:
-      - option: A larger outage whenever one server fails
-        note: A failed server would now affect one store and not 200.
-      - option: Heavier reliance on each store's network link
-        note: Local processing makes the link matter less.
-      - option: Loss of control over data to a third party
-        note: The chain would still own and operate every server.
+      - option: High availability clustering
+        note: A second node at headquarters would be behind the same failed link.
+      - option: Serverless computing
+        note: Functions run in a provider's cloud, which a disconnected store cannot reach either.
+      - option: An SD-WAN overlay
+        note: It steers traffic among several links, and these stores have only one.
 
   - id: b-split-the-monolith
     objective: "3.1"
     type: choice
-    prompt: A flaw in the review feature of a retailer's application exposed card data, because every feature runs in one process with one database account. The architects want each feature to have its own credentials and to be patched without redeploying the others. Which approach provides this?
-    answer: Dividing the application into microservices
-    explanation: Microservices are small, separately deployed components that talk through APIs. Each can be given only the access that it needs, although the calls between them must then be secured.
+    prompt: A retailer has divided its application into the microservices shown. An attacker then uses SQL injection in the review service to read the payment service's card table. Which change would best have limited the damage?
+    exhibit: |
+      Service   Container  Database link  Database login
+      catalog   non-root   TLS            shop_app
+      reviews   non-root   TLS            shop_app
+      payments  non-root   TLS            shop_app
+    answer: Separate database credentials for each service
+    explanation: Microservices contain a breach only when their access is divided along with their code. These three share one database login, so a flaw in any of them reaches the data of all.
     wrong:
-      - option: Moving the application into a single container
-        note: The packaging changes, and the features still share a process and an account.
-      - option: Running the application on a failover cluster
-        note: More copies improve availability and separate nothing.
-      - option: Deploying the application from IaC templates
-        note: The same single unit would be deployed, only more repeatably.
-    source: NIST SP 800-190, section 2.1
+      - option: A virtual machine in place of each container
+        note: The attacker never left the container, so stronger host isolation changes nothing.
+      - option: Mutual TLS on each link between containers
+        note: The query went straight to the database and not through the payment service.
+      - option: Transparent encryption of each database table
+        note: The engine would decrypt the card table for any login that may query it.
+    source: OWASP SQL Injection Prevention Cheat Sheet, "Least Privilege"
 
   - id: b-virtual-patch-for-portal
     objective: "3.2"
@@ -730,7 +746,7 @@ items:
     type: choice
     prompt: A retailer's returns, loyalty and reporting systems each store card numbers, only so that they can recognize the same card again. Their fields accept just 16 digits. The retailer wants those systems to hold nothing that could be mathematically turned back into a card number. Which method is best?
     answer: Tokenization
-    explanation: A random token can have the same format as a card number and stand for it consistently, yet it is related to the number only by an entry in a guarded vault. Systems that hold just tokens have nothing worth stealing.
+    explanation: A random token can have the same format as a card number and stand for it consistently, yet it is related to the number only by an entry in a guarded vault. A breach of a system that holds just tokens exposes no card numbers.
     wrong:
       - option: Format-preserving encryption
         note: It fits the fields, but anyone with the key can compute the original.
@@ -742,30 +758,30 @@ items:
   - id: b-protect-process-indefinitely
     objective: "3.3"
     type: choice
-    prompt: A glassmaker has a cooling process that rivals cannot work out from the finished product. It wants exclusive use of the process for far longer than 20 years and will publish nothing about it. As which type of data should the process documents be handled?
-    answer: Trade secret
-    explanation: A trade secret lasts for as long as it stays secret and its owner takes reasonable steps to keep it so. Its legal protection therefore depends on access controls and confidentiality agreements.
+    prompt: A glassmaker is deciding which of its intellectual property needs the strictest access controls. Which item would lose its legal protection if the company accidentally published it?
+    answer: An unregistered cooling process
+    explanation: A process that is neither patented nor public is a trade secret, protected only while it stays secret and its owner takes reasonable steps to keep it so. Patents, copyrights and trademarks all survive publication.
     wrong:
-      - option: Patented invention
-        note: A patent requires publication and expires after about 20 years.
-      - option: Copyrighted work
-        note: Copyright covers the wording of the documents and leaves anyone free to use the method.
-      - option: Regulated data
-        note: No law dictates how a company must protect its own know-how.
+      - option: A patented furnace design
+        note: The design was already published as the price of the patent.
+      - option: An unregistered catalog photo
+        note: Copyright arises without registration and continues after a work is made public.
+      - option: A trademarked bottle shape
+        note: A mark is protected through public use, so being seen does it no harm.
 
   - id: b-drawings-opened-abroad
     objective: "3.3"
     type: choice
-    prompt: A contract says that certain drawings may be viewed only from within the country. They are stored domestically, encrypted and limited to one project team. An audit finds that a team member opened them while on vacation overseas. Which control is missing?
-    answer: Geographic access restrictions
-    explanation: Where data is kept and where it may be accessed from are separate questions. A geographic restriction checks the requester's location as well as identity.
+    prompt: A contract says that certain drawings may be viewed only from within the country, so their portal refuses foreign IP addresses. An audit finds that an engineer opened them overseas on his managed tablet. The portal logged the address of the company's own remote access gateway. Which change best closes the gap?
+    answer: Geofence on the position that the device reports
+    explanation: An IP address locates the last hop, so a VPN makes a traveler appear to be at the office. A geographic restriction is stronger when it uses the managed device's own location.
     wrong:
-      - option: A data residency requirement
-        note: Residency governs where data is stored, and the storage is already domestic.
-      - option: Role-based permission restrictions
-        note: The viewer was a rightful member of the team.
-      - option: Stronger encryption in transit
-        note: Encryption hides data from eavesdroppers and delivers it to the user wherever he is.
+      - option: Refresh the portal's IP geolocation data every day
+        note: The gateway's address really is domestic, so fresher data would give the same result.
+      - option: Require a full-tunnel VPN for all remote work
+        note: The tunnel is what hid his location from the portal.
+      - option: Keep every stored copy in a domestic data center
+        note: Residency governs where data is kept and not where it is viewed.
 
   - id: b-files-after-download
     objective: "3.3"
@@ -847,16 +863,16 @@ items:
   - id: b-benchmark-breaks-app
     objective: "4.1"
     type: choice
-    prompt: While piloting a new server baseline, a team finds that one of its 240 settings stops a laboratory application from working on three servers. The vendor has no fix. What should the team do?
-    answer: Record an approved deviation for that setting on those servers
+    prompt: While piloting a new baseline for 400 servers, a team finds that one of its 240 settings stops a laboratory application from working on three of them. The vendor has no fix. What should the team ask to have approved?
+    answer: Waiving that setting on those three servers
     explanation: A baseline is tailored by making exceptions as narrow as possible and documenting them. Compliance scans can then tell an accepted difference from drift.
     wrong:
-      - option: Remove that setting from the baseline for all of the servers
+      - option: Dropping that setting from the new baseline
         note: Hundreds of servers would lose a protection for the sake of three.
-      - option: Leave the three servers out of the baseline altogether
-        note: They would go without 239 settings that cause no trouble.
-      - option: Change the setting there and mark the findings as false positives
-        note: The findings would be true, and nobody with authority would have accepted the risk.
+      - option: Keeping those servers on the previous baseline
+        note: They would miss every other improvement in the new one.
+      - option: Applying the baseline there in audit-only mode
+        note: The other 239 settings would be reported on but no longer enforced.
     source: NIST SP 800-53 Rev. 5, CM-6
 
   - id: b-only-reviewed-scripts
@@ -877,17 +893,17 @@ items:
   - id: b-cameras-without-updates
     objective: "4.2"
     type: choice
-    prompt: For the second time, a facilities department has bought networked devices that turn out to have a fixed password and no way to receive updates. Security learned of each purchase when the devices appeared in a scan. Which change best addresses the cause?
-    answer: Add a security review to the procurement process
-    explanation: Some weaknesses cannot be configured away, so the only time to avoid them is before buying. Asset management begins with security requirements in the acquisition process.
+    prompt: A company had to scrap its network cameras because they could not be updated. Their replacements must accept new firmware, but the security team worries that someone with a stolen administrator password could load a modified version. Which purchase requirement addresses that?
+    answer: Each camera must verify the maker's signature on an image
+    explanation: Some safeguards cannot be added to a device later, so they have to be required at acquisition. A camera that checks a signature refuses altered firmware, whoever uploads it.
     wrong:
-      - option: Run network enumeration scans more frequently
-        note: The devices would be found sooner, but still after the money was spent.
-      - option: Assign an owner to each device when it is installed
-        note: An owner cannot update a product that has no update mechanism.
-      - option: Attach asset tags to the devices on delivery
-        note: Tags help to track equipment and do nothing to improve it.
-    source: NIST SP 800-53 Rev. 5, SA-4
+      - option: The maker must publish a SHA-256 digest of each image
+        note: A digest helps an honest administrator to check a file, and an intruder would skip the check.
+      - option: Each camera must accept new images only over HTTPS
+        note: Encryption would deliver the intruder's image intact.
+      - option: The maker must supply a bill of materials for each image
+        note: A list of the genuine components does not keep a different image from being installed.
+    source: NIST SP 800-53 Rev. 5, SI-7(15)
 
   - id: b-degaussed-ssds
     objective: "4.2"
@@ -1007,6 +1023,7 @@ items:
         note: It would still describe connections in the wrong direction.
       - option: Add TCP 636 to the ports listed in rule 3
         note: It would work, but for the whole subnet when one server needs it.
+    source: Debian netbase services list, "ldaps"
 
   - id: b-selinux-blocks-new-folder
     objective: "4.5"
@@ -1065,6 +1082,7 @@ items:
         note: How users authenticate has no effect on what the app is authorized to do.
       - option: That its access tokens expire and renew every hour
         note: Each renewed token would open the same mailboxes.
+    source: MITRE ATT&CK T1528
 
   - id: b-access-from-old-jobs
     objective: "4.6"
@@ -1168,30 +1186,32 @@ items:
   - id: b-laptop-due-for-reimage
     objective: "4.8"
     type: choice
-    prompt: Counsel has issued a legal hold on all records of a departed sales director. A technician then notices that the director's laptop is due to be reimaged tomorrow under the 30-day disposal policy. What should the technician do?
-    answer: Set the laptop aside unchanged and tell counsel
-    explanation: A legal hold overrides routine retention and disposal schedules. Anything that it may cover has to be preserved as it is until counsel releases it.
+    prompt: Counsel has issued a legal hold on all records of a departed sales director, including any that he deleted. IT needs to reuse his laptop, and counsel agrees on condition that no evidence is lost. What should be done before the laptop is rebuilt?
+    answer: Take a bit-stream image of the laptop and verify its hash
+    explanation: A legal hold overrides routine disposal, and preservation has to reach everything that it covers. Only a sector-by-sector copy includes the unallocated space in which deleted files may survive.
     wrong:
-      - option: Copy the documents folder and then reimage it
-        note: Everything outside that folder, including deleted files and metadata, would be destroyed.
-      - option: Reimage it, since the mailbox is already retained
-        note: The hold covers all of the director's records, and some may exist only on the laptop.
-      - option: Sign in and forward the relevant files to counsel
-        note: Browsing alters the evidence, and relevance is not the technician's decision.
+      - option: Take a full file backup and verify that it restores
+        note: A backup copies live files and skips the space where deleted ones remain.
+      - option: Export his profile to write-once storage
+        note: The export would be safe from tampering but would omit the rest of the drive.
+      - option: Hash every file and sign the list of digests
+        note: Digests can show that a file is unchanged, but they preserve none of its contents.
+    source: NIST SP 800-86, section 4.2.1
 
   - id: b-hunt-finds-live-implant
     objective: "4.8"
     type: choice
-    prompt: Two days into a week-long threat hunt, an analyst confirms that a hidden scheduled task on a domain controller is taking commands from an outside host. No tool has raised an alert. What should she do next?
-    answer: Declare an incident under the response plan
-    explanation: Threat hunting is a way of detecting what the tools have missed. Once it finds a real compromise, the incident response process takes over, so that scoping and containment are coordinated.
+    prompt: A threat hunter suspects that an intruder is keeping a custom implant alive through a scheduled task. No security tool has reported anything. She has exported the tasks from 900 servers that were built from one image. Which approach is most likely to find the implant?
+    answer: Examine the tasks that occur on the fewest servers
+    explanation: Hunting starts from the assumption that existing detections have failed, so it looks for departures from normal. On servers that should be identical, the rare entries are the ones worth reading.
     wrong:
-      - option: Delete the task and carry on with the hunt
-        note: That destroys evidence and warns an intruder who probably has other ways in.
-      - option: Finish the hunt and put it in the final report
-        note: The intruder would control the domain for several more days.
-      - option: Write a detection rule and wait for it to fire
-        note: A rule is useful later, but the compromise is already confirmed.
+      - option: Match the tasks' file hashes against a threat feed
+        note: A feed lists files that someone has already seen, and this implant is custom.
+      - option: Examine the tasks that run with the highest privileges
+        note: Many built-in tasks do that on every server, so the implant would not stand out.
+      - option: Compare the tasks' programs with the CVE list
+        note: That catalogs flaws in legitimate products and does not identify implants.
+    source: NIST SP 800-53 Rev. 5, RA-10
 
   - id: b-what-was-typed-over-telnet
     objective: "4.9"
@@ -1211,21 +1231,21 @@ items:
   - id: b-leaked-photo-origin
     objective: "4.9"
     type: choice
-    prompt: A photograph of an unreleased product is emailed anonymously to a journalist, who gives the company the original image file. Investigators want to know when it was taken and with what model of phone. What should they examine first?
-    answer: The file's embedded metadata
-    explanation: Cameras usually write the time, the device model and often the location into each image. Metadata can be edited, so it is a lead to corroborate with other sources.
+    prompt: A photograph of an unreleased product has leaked. Investigators want to know when it was taken and with what model of phone, and they can obtain four copies of it. Which copy is most likely to tell them?
+    answer: The file attached to the leaker's email
+    explanation: Cameras write the time, the device model and often the location into a picture's metadata. Email carries a file unchanged, while most services that resize or redraw a picture discard those fields.
     wrong:
-      - option: The email's routing headers
-        note: They trace the message and say nothing about the camera.
-      - option: The file's cryptographic hash
-        note: A hash can match two copies but describes neither.
-      - option: The mail gateway's DLP logs
-        note: They cover only mail that passed through the company, and record policy matches.
+      - option: The full-size post on a social network
+        note: Social networks normally strip camera metadata from the pictures that they serve.
+      - option: A lossless screenshot of the original
+        note: A screenshot is a new file that describes the device on which it was made.
+      - option: The earliest thumbnail in a search engine
+        note: A generated preview keeps the look of a picture and drops its embedded fields.
 
   - id: b-who-sets-appetite
     objective: "5.1"
     type: choice
-    prompt: A listed company's CISO and its head of sales disagree about how much cyber risk the company should be willing to bear in order to grow. No statement on the subject exists. Which body is ultimately responsible for approving one?
+    prompt: A public company's CISO and its head of sales disagree about how much cyber risk the company should be willing to bear in order to grow. No statement on the subject exists. Which body is ultimately responsible for approving one?
     answer: The board of directors
     explanation: Risk appetite is a governance decision about the whole enterprise, so it rests with the body that answers to the owners. Management then operates within it.
     wrong:
@@ -1235,51 +1255,57 @@ items:
         note: Auditors evaluate risk management and would lose their independence by directing it.
       - option: The securities regulator
         note: A regulator may require disclosure of risks but does not choose a company's appetite.
-    source: NIST CSF 2.0, GV.RR-01
+    source: NIST SP 800-221, section 3.1.2
 
   - id: b-subsidiaries-differ
     objective: "5.1"
     type: choice
-    prompt: A group's nine subsidiaries each write their own security policies. A regulator has criticized the uneven results and wants one executive to answer for a uniform set of rules. Which change best responds to this?
-    answer: Adopt a centralized governance structure
-    explanation: Centralized governance puts policy and accountability in one place, which brings consistency. The price is less freedom to adapt to local needs.
+    prompt: A regulator has criticized the uneven security of a group's nine subsidiaries, so the group is moving from decentralized to centralized governance. Which decision can still be left to each subsidiary?
+    answer: Which steps its staff follow to meet a security standard
+    explanation: Centralized governance puts the rules, the exceptions and the appetite for risk under one authority. Procedures can stay local, because they describe how a common requirement is met on particular systems.
     wrong:
-      - option: Form an advisory committee of the subsidiaries
-        note: Advice binds nobody, and a committee is not one accountable executive.
-      - option: Publish group-wide security guidelines
-        note: Each subsidiary would remain free to ignore them.
-      - option: Appoint a separate CISO in each subsidiary
-        note: Nine accountable executives would entrench the differences.
+      - option: Which of the mandatory standards apply to its systems
+        note: A subsidiary that could opt out of standards would still be governing itself.
+      - option: Which of its policy exceptions are to be approved
+        note: Granting its own exceptions would let it undo any central rule.
+      - option: Which level of residual risk is acceptable to it
+        note: Nine separate appetites for risk would keep the results uneven.
 
   - id: b-security-found-at-launch
     objective: "5.1"
     type: choice
-    prompt: Three product launches in a row have been delayed because a final penetration test found design flaws that were costly to correct. The CISO wants threat modeling and security requirements to be mandatory from the start of each project. Which policy should be revised?
-    answer: SDLC
-    explanation: The software development lifecycle policy sets the security activities that each phase of a project must include. Design flaws are cheapest to correct before any code is written.
+    prompt: Three product launches in a row have been delayed because a final penetration test found flaws of architecture, such as services that trust one another without authentication. The CISO is revising the SDLC policy. Which required activity would catch such flaws earliest?
+    answer: Threat modeling
+    explanation: Threat modeling examines data flows and trust boundaries while a system is still a design. Flaws of architecture are cheapest to correct then, before any code depends on them.
     wrong:
-      - option: Change management
-        note: That governs releases into production, by which time the design is fixed.
-      - option: Incident response
-        note: That applies once something has gone wrong in operation.
-      - option: Acceptable use
-        note: That tells staff how they may use company systems.
-    source: NIST SP 800-53 Rev. 5, SA-3
+      - option: Static analysis
+        note: It needs code to read, and it finds unsafe statements more readily than unsafe designs.
+      - option: Fuzz testing
+        note: Malformed input can be sent only to something that has been built.
+      - option: Peer code review
+        note: Reviewers see one change at a time, after the architecture has been chosen.
+    source: OWASP Top 10:2025, A06
 
   - id: b-who-signs-residual-risk
     objective: "5.2"
     type: choice
-    prompt: New controls have reduced a risk to the online ordering service, but some risk remains, and further controls would cost more than they save. The remainder is within the company's tolerance. What should happen next?
-    answer: The risk owner formally accepts it and keeps it under review
-    explanation: What remains after treatment is residual risk. The person accountable for it records the decision to accept it, and the register keeps it visible for reassessment.
+    prompt: A company scores each risk as likelihood times impact. A risk to its ordering service was rated 4 for likelihood and 5 for impact. New controls have cut the likelihood to 2 and left the impact unchanged, and no more are planned. What is the lowest level that may accept the risk now?
+    exhibit: |
+      Residual score  May be accepted by
+      1 to 8          Service manager
+      9 to 14         Division head
+      15 to 19        Risk committee
+      20 to 25        Board
+    answer: Division head
+    explanation: Acceptance applies to residual risk, which is what remains once controls are in place. The inherent score was 4 × 5 = 20, and the residual score is 2 × 5 = 10.
     wrong:
-      - option: The security analyst deletes its entry from the risk register
-        note: The risk still exists and may grow, so it has to stay on record.
-      - option: The internal auditor signs an acceptance for the business
-        note: An auditor checks such decisions and must not make them.
-      - option: The company avoids it by withdrawing the ordering service
-        note: Giving up the service is out of proportion to a tolerable risk.
-    source: NIST SP 800-221, section 3.2.5
+      - option: Service manager
+        note: Adding 2 and 5 gives 7, but the ratings are multiplied.
+      - option: Risk committee
+        note: Taking 2 from the old score gives 18, but the control changes a factor and not the total.
+      - option: Board
+        note: A score of 20 is the inherent risk, before the new controls are counted.
+    source: NIST CSRC Glossary, "residual risk" (CNSSI 4009-2015)
 
   - id: b-least-downtime-model
     objective: "5.2"
@@ -1319,66 +1345,84 @@ items:
   - id: b-what-to-restore-first
     objective: "5.2"
     type: choice
-    prompt: While a recovery plan is being drafted, every department head insists that his or her system must be restored first. The planner needs an objective basis for the order and for each system's RTO. What should be carried out?
-    answer: A business impact analysis
-    explanation: A BIA estimates how the harm from losing each business process grows over time and which systems the process needs. Recovery priorities and objectives follow from those figures.
+    prompt: A BIA gives the figures shown. After a system is restored, its business process stays down until staff finish the catch-up work of checking and reentering data. Which system needs the shortest RTO?
+    exhibit: |
+      System    MTD       Catch-up  RPO
+      Billing   24 hours  20 hours  4 hours
+      Dispatch   8 hours   1 hour   1 hour
+      Payments  12 hours   2 hours  5 minutes
+      Payroll   72 hours  24 hours  24 hours
+    answer: Billing
+    explanation: Restoring the system and catching up must both fit inside the maximum tolerable downtime. That leaves 24 − 20 = 4 hours to restore billing, less than for any of the others.
     wrong:
-      - option: A vulnerability assessment
-        note: That finds weaknesses and does not say what an outage would cost.
-      - option: A failover test
-        note: That measures how fast recovery is and not how fast it needs to be.
-      - option: A gap analysis
-        note: That compares current controls with a framework's requirements.
-    source: NIST SP 800-34 Rev. 1, section 3.2
+      - option: Dispatch
+        note: It has the shortest MTD, but quick catch-up leaves 7 hours for the restore.
+      - option: Payments
+        note: Its tight RPO limits data loss, and the restore may take up to 10 hours.
+      - option: Payroll
+        note: It has the most catch-up work, yet 48 hours remain for the restore.
+    source: NIST SP 800-34 Rev. 1, section 3.2.1
 
   - id: b-mssp-slow-to-call
     objective: "5.3"
     type: choice
-    prompt: An MSSP took nine hours to report a critical alert. When the customer complained, the MSSP pointed out that the contract promises only "timely" notice. What should the customer negotiate at renewal?
-    answer: An SLA with response times and credits
-    explanation: A service-level agreement turns expectations into measurable targets with consequences for missing them. Words such as timely cannot be enforced until they are given a number.
+    prompt: An MSSP received a critical alert at 23:10 on a Tuesday, confirmed it at 23:20 and called the customer at 08:10 on Wednesday. It says correctly that it met the SLA shown. Which term should the customer renegotiate first?
+    exhibit: |
+      Triage        within 15 minutes of an alert
+      Notification  within 30 service minutes of triage
+      Service time  weekdays, 08:00-18:00
+      Credit        5% of the monthly fee per missed target
+    answer: The service time
+    explanation: An SLA target means little without the rule for when its clock runs. Only ten service minutes passed in those nine hours, so the customer needs critical alerts to be covered around the clock.
     wrong:
-      - option: An MOU that affirms the need for urgency
-        note: A statement of good intentions is no more enforceable than the present wording.
-      - option: A right to audit the MSSP's operations
-        note: An audit could confirm the delay and would find no commitment that it broke.
-      - option: An NDA that covers the contents of alerts
-        note: Secrecy was not the problem.
-    source: NIST CSRC Glossary, "service level agreement" (CNSSI 4009-2015)
+      - option: The notification target
+        note: Even a five-minute target would not have started counting until 08:00.
+      - option: The triage target
+        note: Confirmation took ten minutes and was not the source of the delay.
+      - option: The credit
+        note: A larger credit is owed only when a target is missed, and none was.
+    source: NIST CSRC Glossary, "service level agreement (SLA)" (SP 800-47 Rev. 1)
 
   - id: b-assessor-sells-the-fix
     objective: "5.3"
     type: choice
-    prompt: A consultant hired to rank three EDR products impartially recommends one in a well-argued report. Before signing, the buyer learns that the consultant earns a commission on sales of that product and did not mention it. What is the best next step?
-    answer: Have an unconnected party redo the evaluation
-    explanation: A conflict of interest makes advice unreliable even when it may be correct. The remedy is to take the conflicted party out of the decision and have it made on independent evidence.
+    prompt: A buyer is about to hire a consulting firm to rank three EDR products. Due diligence turns up four facts about the firm. Which one is a conflict of interest?
+    answer: Its parent company is a reseller for one of the vendors
+    explanation: A conflict of interest exists when an adviser stands to gain from one outcome, even indirectly and even if the advice is honest. Familiarity with the products or the industry is not such a stake.
     wrong:
-      - option: Ask the consultant to certify that the report is fair
-        note: An assurance from the interested person adds no independence.
-      - option: Disqualify that product and buy the runner-up
-        note: The whole ranking is in doubt, and the favored product might still be the best.
-      - option: Proceed if the commission is taken off the price
-        note: A discount does not show that the right product was chosen.
+      - option: It has signed an NDA with each of the three vendors
+        note: Promising secrecy to all three gives it no reason to favor any one.
+      - option: It ranked the same products for one of the buyer's rivals
+        note: Similar work for another client gives it nothing to gain from this ranking.
+      - option: Its fee will be paid in full by the buyer's IT department
+        note: The fee is the same whichever product comes first.
 
   - id: b-too-many-vendors
     objective: "5.3"
     type: choice
-    prompt: Two analysts send the same 300-question form to each of 600 vendors every year, from the payroll processor to the florist. They are eight months behind, and no answers are ever verified. What should they do first?
-    answer: Rank the vendors by their access and criticality
-    explanation: The depth and frequency of vendor assessment should follow the harm that each vendor could do. Tiering frees the time to verify and monitor the few that matter most.
+    prompt: Two analysts are responsible for 600 vendors and have time for one more in-depth security assessment this quarter. None of the four vendors shown has been assessed before. Which should they choose?
+    exhibit: |
+      Vendor        Yearly fees  Relationship
+      Ad agency     $2,400,000   receives released artwork
+      Tape vault      $310,000   holds encrypted third
+                                 copies of data; no keys
+      Market data     $150,000   staff read its website
+      HVAC service     $30,000   site-to-site VPN to the LAN
+    answer: The HVAC service
+    explanation: The depth of a vendor assessment should follow the access that the vendor has and the harm that it could do, and not the size of its invoices. A standing network connection makes the vendor's breach the customer's own.
     wrong:
-      - option: Cut the form to 30 questions for all vendors
-        note: The backlog would shrink, but the riskiest vendors would get even less scrutiny.
-      - option: Require an independent audit of every vendor
-        note: That is out of proportion for suppliers that hold no data.
-      - option: Assess each vendor only when it is first hired
-        note: A critical vendor's security can decline long after it is signed.
+      - option: The ad agency
+        note: It is paid the most but handles only material that is already public.
+      - option: The tape vault
+        note: It cannot read what it stores, and the company has two other copies.
+      - option: The market data firm
+        note: It receives no company data and has no path into the network.
     source: NIST CSF 2.0, GV.SC-04
 
   - id: b-processor-adds-subcontractor
     objective: "5.4"
     type: choice
-    prompt: A payroll bureau processes employee data for a client in Belgium. It wants to hand payslip printing to another Belgian firm, which its contract with the client does not mention. Under GDPR, what must the bureau obtain first?
+    prompt: A payroll provider processes employee data for a client in Belgium. It wants to hand pay stub printing to another Belgian firm, which its contract with the client does not mention. Under GDPR, what must the provider obtain first?
     answer: Written authorization from the client
     explanation: The client is the controller and decides who may handle the data. A processor may engage another processor only with the controller's prior written authorization, and must pass on the same obligations.
     wrong:
@@ -1393,16 +1437,16 @@ items:
   - id: b-prove-staff-saw-policy
     objective: "5.4"
     type: choice
-    prompt: A company revised its data handling policy in March. A regulator now asks for evidence that each employee has read the revision and agreed to follow it. Which record would best satisfy the request?
-    answer: Dated acknowledgments that cite the new version
-    explanation: An acknowledgment ties a named person to a specific version on a specific date. It has to be collected again whenever the policy changes materially.
+    prompt: A company revised its data handling policy in March. A regulator now asks for proof that each employee has accepted the revision, and for an executive's formal statement that the required controls are operating. What should the company provide?
+    answer: Acknowledgments and an attestation
+    explanation: An acknowledgment ties a named person to a specific version of a policy. An attestation is a formal assertion that something is true, for which the signer can be held to account.
     wrong:
-      - option: Delivery receipts for the announcement email
-        note: Delivery shows neither reading nor agreement.
-      - option: Policy forms that were signed on each hiring date
-        note: Most of those signatures were given for an earlier text.
-      - option: Minutes of the meeting that approved the revision
-        note: They prove that management adopted it and not that staff know of it.
+      - option: Acknowledgments and an examination
+        note: An examination is something that the regulator carries out and not a statement by the company.
+      - option: Training records and an attestation
+        note: Finishing a course does not show that anyone agreed to the new text.
+      - option: Training records and an examination
+        note: Neither one records a person's commitment, whether an employee's or an executive's.
     source: NIST SP 800-53 Rev. 5, PL-4
 
   - id: b-retention-law-and-policy
@@ -1423,62 +1467,69 @@ items:
   - id: b-auditor-built-the-system
     objective: "5.5"
     type: choice
-    prompt: An engineer who designed a company's access controls last year has since moved to internal audit. Because she knows them best, she is assigned to audit those controls. What should the audit committee do?
-    answer: Give the audit to someone who had no part in the design
-    explanation: An audit is worth only as much as the auditor's independence. Nobody should give assurance on work that he or she recently designed or ran.
+    prompt: An audit committee wants an independent audit of the company's access control system, which the IT department owns. Four qualified people are available. Who is the best choice?
+    answer: An internal auditor who signs in through it every day
+    explanation: Independence means having no stake in the result, and an employee can have it while an outsider lacks it. Nobody should give assurance on work that he or she designed, runs or answers to the owner for.
     wrong:
-      - option: Keep her on it and have the IT director review her findings
-        note: The director is responsible for the controls and is no more impartial.
-      - option: Keep her on it and double the number of samples tested
-        note: More samples do not help someone to see the faults in her own design.
-      - option: Replace the audit with a self-assessment by the IT team
-        note: That gives up independence altogether.
+      - option: An audit manager who designed it in her previous job in IT
+        note: She would be reviewing her own decisions.
+      - option: An outside security consultant whose firm operates it
+        note: Being external does not help when a finding would count against his own firm.
+      - option: A security engineer from another team within IT
+        note: He reports to the management whose system is being judged.
     source: NIST SP 800-53 Rev. 5, CA-2(1)
 
   - id: b-reports-go-unanswered
     objective: "5.6"
     type: choice
-    prompt: A year ago, employees reported 300 suspicious messages a month with the mail client's report button. Now they report 40, although they spot simulated phishing as well as ever in quizzes. In a survey, most say, "Nothing seems to happen when I do." What would best restore reporting?
-    answer: Tell each reporter promptly what was found
-    explanation: People keep reporting when they can see that it matters. A quick acknowledgment and verdict is part of responding to reported messages, and it keeps the company's earliest warning system working.
+    prompt: Reports of phishing messages have piled up unanswered over a holiday. Four of them arrived at about the same time, and each says what the user did. Which report should the analyst handle first?
+    answer: One user approved a linked app's permission request
+    explanation: Triage reports by what the attacker has gained. Consent gives a malicious app a token that works without the user's password or MFA, and that access lasts until someone revokes it.
     wrong:
-      - option: Repeat the course on recognizing phishing
-        note: The quizzes show that recognition has not declined.
-      - option: Discipline those who fail to report a simulation
-        note: Punishment breeds resentment and leaves the stated reason unanswered.
-      - option: Replace the button with a detailed ticket form
-        note: More effort for each report would reduce the number further.
+      - option: One user let the message load its remote images
+        note: That tells the sender that the mailbox is active and grants no access to it.
+      - option: One user replied and asked to be taken off the list
+        note: A reply invites more phishing but hands over no credential.
+      - option: One user saved the attached archive to her desktop
+        note: The file should be removed, but it does nothing until its contents are run.
+    source: MITRE ATT&CK T1528
 
   - id: b-new-hires-click-most
     objective: "5.6"
     type: choice
-    prompt: A company trains all staff each November and hires throughout the year. Its reports show that 70% of real phishing victims had been employed for under three months and had not yet taken the course. Those who have taken it rarely click. What is the best change?
-    answer: Make the course part of onboarding
-    explanation: The data shows that the content works and the timing does not. A program needs initial training when access is granted, as well as recurring training afterward.
+    prompt: An awareness manager reviews last year's victims of real phishing. They were spread evenly over departments and over the months of the year, and nobody was fooled twice. Which part of the program most needs strengthening?
+    exhibit: |
+      Time employed    Staff  Victims
+      Under 3 months      50       10
+      3 to 12 months     150        6
+      1 to 5 years       500       20
+      Over 5 years       300       12
+    answer: Initial training
+    explanation: Compare rates and not counts. One in five of the newest staff was fooled, against one in 25 of every other group, so people need better preparation when they are first given access.
     wrong:
-      - option: Hold the course in May as well
-        note: A new hire could still wait up to six months for it.
-      - option: Make the November course longer
-        note: The victims are people who have not attended it.
-      - option: Send harder simulations to all staff
-        note: That tests trained employees further and teaches newcomers nothing first.
+      - option: Recurring training
+        note: Longer-serving staff supply the most victims only because there are more of them.
+      - option: Role-based training
+        note: No department stands out, so the weakness is not tied to a job.
+      - option: Remedial training
+        note: That is aimed at repeat victims, and there were none.
     source: NIST SP 800-53 Rev. 5, AT-2
 
   - id: b-family-uses-work-laptop
     objective: "5.6"
     type: select
-    prompt: A company's remote staff have encrypted laptops with an always-on VPN. In two recent incidents, an employee's child deleted client files and a roommate read a merger draft, each on a laptop that had been left signed in. Which points should the next training stress? Choose two.
+    prompt: A company's remote staff have laptops with full-disk encryption and an always-on, full-tunnel VPN. A trainer wants to spend a short course on the risks at home that those two controls leave open. Which risks belong in it? Choose two.
     options:
-      - text: Lock the screen whenever you step away
+      - text: A relative opening files on a laptop that is signed in
         correct: true
-        note: Both incidents began with an open session and nobody at the keyboard.
-      - text: Keep work devices for your own use only
+        note: The disk is unlocked for whoever sits at a running session.
+      - text: A caller asking for a code from an authenticator app
         correct: true
-        note: Household members are not authorized users, however trusted they are.
-      - text: Change your home router's default password
-        note: It is good advice, but neither incident came through the network.
-      - text: Avoid doing work over public Wi-Fi
-        note: Both incidents took place at home.
-      - text: Use a different password for each site
-        note: No password was guessed or reused.
-    explanation: Encryption and a VPN do nothing against someone sitting at an unlocked laptop. Guidance for remote work has to cover the physical habits that an office would otherwise enforce.
+        note: Neither control has any effect on what an employee says on the phone.
+      - text: A neighbor reading work traffic on weak home Wi-Fi
+        note: The tunnel encrypts that traffic before it reaches the wireless network.
+      - text: A burglar copying the drive of a laptop that is shut down
+        note: Without the key, the copy is only ciphertext.
+      - text: An ISP recording which work sites an employee visits
+        note: With a full tunnel, the provider sees only a connection to the company's gateway.
+    explanation: Disk encryption protects a laptop that is off, and a VPN protects traffic on its way. Guidance for remote work has to cover what remains, such as unlocked screens, shared devices and social engineering.

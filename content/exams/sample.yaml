@@ -26,6 +26,7 @@ items:
         category: Availability
         note: The data remains secret and unchanged, but its rightful owners can never open it again.
     explanation: Ask what is different after the incident. If the wrong people know something, confidentiality was lost. If the data is wrong, integrity was lost, and if the right people cannot use it, availability was. Non-repudiation is missing when someone can plausibly deny an action.
+    source: NIST SP 800-12 Rev. 1, section 1.4
 
   - id: s-audit-certificate-inventory
     objective: "1.4"
@@ -100,30 +101,32 @@ items:
   - id: s-unlocked-screens
     objective: "1.1"
     type: choice
-    prompt: A handbook tells employees to lock their screens when they step away. After two reminder campaigns, an audit still finds a third of unattended PCs unlocked. The security manager wants a result that does not depend on anyone's behavior. What is the best action?
-    answer: Lock unattended screens through a Group Policy timeout
-    explanation: The handbook is a directive control, which works only when people comply. When instruction keeps failing, back it with a technical, preventive control that the system applies every time.
+    prompt: A handbook tells employees to lock their screens when they step away. After two reminder campaigns, an audit still finds a third of unattended PCs unlocked. The security manager wants to keep passersby out of those sessions without depending on anyone's behavior. Which kind of control should be added?
+    answer: Technical and preventive
+    explanation: The handbook is a directive control, which works only when people comply. An enforced idle timeout is technical because the system applies it, and preventive because it stops a passerby from using the session.
     wrong:
-      - option: Have employees sign the handbook every year
-        note: A signature records that the rule was read and still leaves the locking to memory.
-      - option: Send guards to look for unlocked screens each hour
-        note: Patrols rely on people too, and they find an open screen only after it has been exposed.
-      - option: Announce penalties for repeat offenders
+      - option: Technical and detective
+        note: Software that reports idle, unlocked PCs leaves them open until someone responds.
+      - option: Operational and corrective
+        note: Guards who lock the screens that they find are people too, and they arrive after the exposure.
+      - option: Managerial and deterrent
         note: Penalties try to change behavior, which is the very thing that the manager will not rely on.
+    source: NIST SP 800-53 Rev. 5, AC-11
 
   - id: s-after-the-gap-analysis
     objective: "1.2"
     type: choice
-    prompt: An insurer has compared its controls with the framework that it plans to adopt and has listed 60 unmet requirements. This year's budget will cover about 20 of them. What should the security team do next?
-    answer: Rank the unmet requirements by risk and plan remediation
-    explanation: A gap analysis shows the distance between the current and target states, but it does not say what to fix first. Ranking the gaps by risk turns the list into a plan and puts a limited budget where it removes the most exposure.
+    prompt: An insurer's gap analysis lists 60 unmet requirements, which range from missing policies and training to weak server settings. This year's budget will cover about 20 of them. Which activity gives the best basis for choosing those 20?
+    answer: A risk assessment
+    explanation: A gap analysis shows the distance between the current and target states, but it does not say what to fix first. Rating the likelihood and impact behind each gap puts a limited budget where it removes the most exposure.
     wrong:
-      - option: Close the 20 gaps that cost the least to fix
-        note: That improves the count quickly while the most dangerous gaps may stay open.
-      - option: Book the certification audit for the framework
-        note: An auditor would charge to report the same 60 shortfalls that the team already knows.
-      - option: Work through the requirements in their published order
-        note: A framework's numbering does not reflect which weaknesses matter most to this insurer.
+      - option: A compliance audit
+        note: An auditor would confirm the same 60 shortfalls that the team already knows.
+      - option: A vulnerability scan
+        note: Its scores would rank the server findings and say nothing about policies or training.
+      - option: A penetration test
+        note: It would show a few exploitable paths and leave most of the 60 unrated.
+    source: NIST CSF 2.0, ID.RA-05
 
   - id: s-noisy-honeyfile
     objective: "1.2"
@@ -146,31 +149,31 @@ items:
   - id: s-office-network-exemption
     objective: "1.2"
     type: choice
-    prompt: A company's access gateway verifies the user and the device for remote requests but waves through anything from an office address. A tester plugs a personal laptop into a meeting room jack and opens the HR system. Which fix best follows zero trust principles?
-    answer: Verify the user and device wherever a request starts
-    explanation: Zero trust grants nothing on the strength of network location. The flaw is the exemption itself, so the fix is to evaluate the subject and the device for every session, inside the building as well as outside it.
+    prompt: All traffic to a company's applications passes through an access gateway. As designed, it verifies the user and the device for remote requests and admits anything from an office address. A tester plugs a personal laptop into a meeting room jack and opens the HR system. In zero trust terms, what is the weakness?
+    answer: An implicit trust zone that spans the office
+    explanation: Zero trust grants nothing on the strength of network location. Here the whole office is an area where everything is trusted without a check, so the fix is to evaluate the subject and the device for every session.
     wrong:
-      - option: Narrow the exemption to the HR department's subnet
-        note: A smaller trusted network still admits anyone who finds a jack in the right room.
-      - option: Disable the network jacks in every meeting room
-        note: That closes the route that this tester used and leaves every other office connection trusted.
-      - option: Add a second firewall at the internet perimeter
-        note: The tester's traffic began inside the building and never crossed the perimeter.
-    source: NIST SP 800-207, section 2.1
+      - option: A missing Policy Enforcement Point
+        note: The gateway is that component, and the tester's traffic went through it.
+      - option: A Policy Engine that failed open
+        note: Nothing broke down, since the rule for office addresses was applied as written.
+      - option: A control plane that subjects can reach
+        note: The tester reached an application and never touched the components that make decisions.
+    source: NIST SP 800-207, section 2
 
   - id: s-lost-badge-first-action
     objective: "1.2"
     type: choice
-    prompt: On Monday morning, a network engineer reports that her access badge has been missing since Friday evening. It opens the main entrance and the server room. What should the security office do first?
-    answer: Deactivate the missing access badge
-    explanation: Whoever holds the badge can use it until the access system stops honoring it. Revoking it takes seconds and ends the exposure, after which the office can find out whether it was used and issue another.
+    prompt: On Monday, an engineer reports that her access badge has been missing since Friday. It is deactivated at once, but the logs show that it opened the unstaffed server room on Saturday. Which control should be added first to keep such an entry from succeeding?
+    answer: A fingerprint reader beside the badge reader
+    explanation: A badge proves only that someone is holding it, and a loss often goes unnoticed for days. Requiring a second factor makes a found or stolen badge useless during that time.
     wrong:
-      - option: Review the weekend's door logs
-        note: The logs matter next, but the badge would keep opening doors while someone read them.
-      - option: Issue a replacement badge
-        note: A new badge gets the engineer back to work and does nothing by itself about the missing one.
-      - option: Inventory the server room
-        note: Counting equipment may reveal a past theft but cannot prevent an entry this morning.
+      - option: A badge-operated access control vestibule
+        note: That stops a second person from following, and this intruder had a valid badge.
+      - option: Badges that resist RFID cloning
+        note: The intruder used the original and had no need of a copy.
+      - option: An infrared motion sensor behind the door
+        note: It would notice someone only after the door had opened to an accepted badge.
 
   - id: s-sensor-for-hot-plant-room
     objective: "1.2"
@@ -189,45 +192,45 @@ items:
   - id: s-failed-check-at-cutoff
     objective: "1.3"
     type: choice
-    prompt: After an approved upgrade, an order system fails its verification tests. The team has reached the decision time set in the change plan, and just enough of the window remains to restore the old version. An engineer thinks that a setting he saw on a forum might help. What should the team do?
+    prompt: After an approved upgrade, an order system fails its verification tests. Just enough of the maintenance window remains to restore the old version, which was working well. The vendor offers a new hotfix that it expects to solve the problem. What should the team do?
     answer: Carry out the backout plan
-    explanation: The decision time is agreed in advance so that nobody has to gamble under pressure. When verification has failed by then, the team returns to the known working state, studies the fault outside production and asks for a new window.
+    explanation: An approval covers the work that was described and tested. When that work fails and time runs short, the team returns to the known working state, tests the fix outside production and asks for a new window.
     wrong:
-      - option: Try the setting and rerun the tests
-        note: The setting is untested and unapproved, and trying it uses up the time reserved for restoring.
-      - option: Extend the window and keep working
-        note: The business agreed to a fixed period of downtime, which the implementers cannot lengthen on their own.
-      - option: Go live and log a defect
-        note: That knowingly hands users an order system that has just failed its checks.
+      - option: Apply the hotfix as a standard change
+        note: Standard changes are routine, proven and approved in advance, and this hotfix is none of those.
+      - option: Apply the hotfix under the same approval
+        note: The board never assessed it, and trying it would use up the time reserved for restoring.
+      - option: Open an emergency change
+        note: That route is for harm that cannot wait, and a working version can still be restored.
 
   - id: s-after-emergency-change
     objective: "1.3"
     type: choice
-    prompt: At 3 a.m., an on-call engineer gets the duty manager's spoken approval, as the emergency process allows, and adds a firewall rule that stops an attack. Service is stable, and the rule is still needed. What should the engineer do next?
-    answer: Record the emergency rule for review
-    explanation: An emergency process shortens approval but does not waive the record. Writing down what was changed, why and on whose authority lets the change board review it afterward and keeps the documented configuration true.
+    prompt: A change board is reviewing four changes that were made last week without waiting for its meeting. All four were recorded. Which one was rightly handled as an emergency change?
+    answer: A firewall rule to block a live attack, on a manager's spoken approval
+    explanation: An emergency change is justified by harm that cannot wait for the normal process. Approval may be brief and spoken, as long as it comes from someone with authority and the change is recorded and reviewed afterward.
     wrong:
-      - option: Remove the rule until the board can meet
-        note: The rule was properly authorized, and taking it out would let the attack resume.
-      - option: Treat the spoken approval as closing the matter
-        note: With nothing in writing, the next administrator finds a rule that nobody can account for.
-      - option: Reclassify the work as a standard change
-        note: Standard changes are routine ones approved in advance, and the label cannot be applied afterward.
+      - option: A certificate renewal, following a preapproved procedure
+        note: Routine work that is approved in advance is a standard change.
+      - option: An early feature release, on a sales director's written approval
+        note: A wish to ship sooner is no emergency, however senior the person who signs.
+      - option: A critical patch for a powered-off spare, on the CISO's approval
+        note: A machine that is switched off is in no immediate danger, so the patch could have waited.
     source: NIST SP 800-128, section 3.3.2
 
   - id: s-retire-old-tls-version
     objective: "1.3"
     type: choice
-    prompt: An administrator has 90 days to turn off TLS 1.0 on a gateway that dozens of internal applications call. Some of them are more than ten years old, and nobody knows what they support. What should she do first in preparing the change request?
-    answer: Check the logs for clients that still use that version
-    explanation: A change request needs an impact analysis, and here the unknown is which legacy applications depend on the old protocol. Connection logs answer that without breaking anything, and the answer determines who is consulted, what is tested and when the work can happen.
+    prompt: An administrator has 90 days to turn off TLS 1.0 on a gateway that dozens of internal applications call. Some of them are more than ten years old, and nobody knows what they support. Which source gives the best evidence for her impact analysis?
+    answer: The gateway's TLS handshake logs
+    explanation: The unknown is which legacy applications depend on the old protocol. Handshake logs show the version that each client really negotiates, which determines who is consulted, what is tested and when the work can happen.
     wrong:
-      - option: Disable that version for a day and see who complains
-        note: That discovers the dependencies by causing the very outage that planning is meant to avoid.
-      - option: Reserve the next maintenance window for the work
-        note: A date means little until she knows how many applications must be upgraded beforehand.
-      - option: Request a policy exception for all of the older applications
-        note: Age does not prove that an application needs the old protocol, so no exception can be justified yet.
+      - option: A protocol scan of the gateway
+        note: A scan lists the versions that the gateway accepts and not the ones that its clients need.
+      - option: The gateway's flow records
+        note: Flows identify the callers, but every version of TLS looks the same in them.
+      - option: The gateway's certificate chain
+        note: A certificate does not determine or record which protocol version a client uses.
     source: NIST SP 800-53 Rev. 5, CM-4
 
   - id: s-fix-overwritten-nightly
@@ -275,23 +278,24 @@ items:
   - id: s-key-stored-beside-data
     objective: "1.4"
     type: choice
-    prompt: A customer database is encrypted with AES-128. A tester obtains one backup of the server, finds the key in a configuration file inside it and reads every record. The team will replace the exposed key. Which further change best prevents a repeat?
-    answer: Hold the new key in a separate key management system
-    explanation: Encryption is only as strong as the separation between the data and its key. When the key lives in a key management system or HSM that authenticates each request, a copied disk or backup contains nothing but ciphertext.
+    prompt: A customer database is encrypted with an AES data key. Each backup contains the database and that key, which is wrapped by a KEK that never leaves the company's key management service. A thief obtains one backup. What else would let the thief read the records in it?
+    answer: The application's login to the key service
+    explanation: A data key can safely be stored beside the data when it is itself encrypted under a key held elsewhere. Security then rests on who may ask the key management system to unwrap it, so those rights must be narrow and audited.
     wrong:
-      - option: Encrypt the database again with AES-256
-        note: The tester never attacked the cipher, and a longer key in the same file is just as easy to read.
-      - option: Store the new key in the configuration file as Base64 text
-        note: Base64 is an encoding that anyone can reverse without a secret.
-      - option: Rotate the key in the file every 30 days
-        note: Each backup would still include whichever key opens the data in that same backup.
+      - option: The IV that was used for each record
+        note: An initialization vector is not secret and decrypts nothing without the key.
+      - option: The database server's TLS private key
+        note: That key identifies the server on the network and plays no part in storage encryption.
+      - option: The key service's own certificate chain
+        note: Certificates are public and give no right to ask the service for anything.
+    source: OWASP Cryptographic Storage Cheat Sheet, "Encrypting Stored Keys"
 
   - id: s-destroyed-smart-card
     objective: "1.4"
     type: choice
     prompt: A lawyer's smart card is destroyed in an accident, and she can no longer open five years of encrypted email. The firm's PKI follows the usual practice for recovering from such losses. What is the best way to restore her access to the old messages?
     answer: Retrieve her decryption key from escrow
-    explanation: The old messages can be opened only by the private key that matches the public key they were encrypted to. Organizations escrow decryption keys for this situation, so that losing a card does not mean losing the data.
+    explanation: Mail that was encrypted to her old public key opens only with her old private key. Organizations escrow decryption keys for this situation, so that losing a card does not mean losing the data.
     wrong:
       - option: Issue her a new key pair under the same name
         note: A new pair protects future mail but has no mathematical relation to the old messages.

@@ -144,6 +144,7 @@
     - text: Confirm that a browser connects to the site without a warning.
       note: A client can test the name, dates and chain only once the server is presenting them.
   explanation: A certificate binds a name to a public key, so the key comes before the request and the proof of control comes before the signature. The CA receives the public key in the CSR and never sees the private key. The server then presents its certificate with the intermediates that lead to a trusted root.
+  source: RFC 4949, "certification request"
 
 - id: x-choose-the-key
   title: Pick the key for each operation

@@ -122,7 +122,7 @@
           wrong: ["Group 2 (1,024-bit)", "Group 5 (1,536-bit)", Group 20 (384-bit curve)]
           note: Group 20 is stronger but headquarters lacks it, and groups 2 and 5 are too small to be safe.
   explanation: The two ends of a site-to-site VPN mirror each other's addresses and must agree on every algorithm. Each names the other's public address as its peer and the other's LAN as its remote network. ESP supplies the encryption, and tunnel mode wraps the whole original packet inside a new one.
-  source: NIST SP 800-77 Rev. 1, sections 3.9 and 4.1.1
+  source: NIST SP 800-77 Rev. 1, sections 4.1.1 and 7.2.3
 
 - id: x-place-network-appliances
   title: Place the network appliances
@@ -227,7 +227,7 @@
   title: Plan backups and recovery sites
   objective: "3.4"
   type: table
-  prompt: Plan for the total loss of the main data center. For each system, choose the cheapest offsite copy and the cheapest recovery site that still meet its targets. A copy costs more the more often it is made, and a site costs more the readier it is.
+  prompt: Plan for the total loss of the main data center. For each system, choose the cheapest offsite copy and the cheapest recovery site that still meet its targets. A copy costs more the more often it is made, and a site costs more the readier it is. New hardware takes a month to arrive, and restoring onto waiting hardware takes a day.
   exhibit: |
     SYSTEM     RPO      RTO
     Payments   zero     15 minutes

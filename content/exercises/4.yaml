@@ -17,7 +17,7 @@
     - label: Staff authentication method
       cells:
         - answer: EAP-TLS
-          wrong: [PEAP with MS-CHAP v2, EAP-TTLS with PAP, LEAP]
+          wrong: [PEAP with MS-CHAPv2, EAP-TTLS with PAP, LEAP]
           note: EAP-TLS proves the client with a certificate, while the other three methods check a password.
     - label: Staff authentication server
       cells:
@@ -312,7 +312,7 @@
       note: The browser carries the assertion back, and the application must confirm that it is genuine and unaltered.
     - text: The application creates a session and shows her expenses.
       note: Access is granted on the strength of the verified assertion.
-  explanation: In SAML the IdP authenticates the user and the service provider relies on the IdP's signed assertion. The browser carries the messages between them. Trust is arranged beforehand by giving the service provider the IdP's certificate, so the password never leaves the company's own sign-in page.
+  explanation: In SAML the IdP authenticates the user and the service provider relies on the IdP's signed assertion. The browser carries the messages between them. Trust is arranged beforehand by giving the service provider the IdP's certificate, and the password is shown only to the IdP.
 
 - id: x-quarterly-access-review
   title: Run an access review
@@ -343,7 +343,7 @@
     - text: eward
       note: Approval is a powerful right, but it is the one that a manager's job calls for.
     - text: fkhan
-      note: The account was disabled and stripped of its rights, as the rule for leavers requires.
+      note: The account was disabled and stripped of its rights, as the rule for former employees requires.
     - text: gmoss
       correct: true
       note: Sales has no claim on the finance system, so the view right should have ended with the audit job.
@@ -465,6 +465,7 @@
     - text: The workstation is scanning outside hosts for open ports.
       note: A scan touches many ports or hosts, and this log shows three hosts on a single port.
   explanation: Encrypted traffic still shows its timing, size and direction. Small contacts at a fixed interval suggest command and control, and a large upload on the same channel suggests exfiltration. The network log tells you where the traffic went, and the endpoint log tells you which process sent it.
+  source: MITRE ATT&CK T1041
 
 - id: x-correlate-three-logs
   title: Correlate three logs

@@ -253,7 +253,7 @@
     - text: The public body that hears members' complaints and can fine the chain
       category: Supervisory authority
       note: Investigating complaints and imposing fines are the powers of the national regulator.
-  explanation: Roles follow from who decides, not from who holds the data. A controller sets the purposes and means, and a processor acts on a controller's behalf. The data subject is the person described. The DPO advises from within the organization, and the supervisory authority enforces from outside.
+  explanation: Roles follow from who decides, not from who holds the data. A controller sets the purposes and means, and a processor acts on a controller's behalf. The data subject is the person described. The DPO, who may be an employee or a contractor, advises and monitors, and the supervisory authority enforces.
   source: GDPR, Articles 4 and 39
 
 - id: x-run-penetration-test
@@ -304,7 +304,7 @@
       note: A host name is owned from its right-hand end, so the target belongs to example.net.
     - text: The wording pushes the reader to act in a hurry.
       correct: true
-      note: A two-hour deadline and a threat to pay are meant to keep Dana from stopping to check.
+      note: A two-hour deadline and a threat to her salary are meant to keep Dana from stopping to check.
     - text: The message failed sender authentication.
       note: All three checks passed, because attackers can publish valid records for a domain of their own.
     - text: The greeting is a generic one.
