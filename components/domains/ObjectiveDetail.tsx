@@ -1,18 +1,16 @@
 import { useMemo, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useBank } from '../../hooks/useContent';
 import { getObjective } from '../../lib/content/lookups';
 import { formatCount } from '../../lib/format/numbers';
-import { CardRow } from '../cards/CardRow';
+import { CardList } from '../cards/CardList';
 import { ObjectiveExercises } from '../exam/ObjectiveExercises';
 import { layout } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { TitleBar } from '../ui/TitleBar';
 import { ObjectivePanel } from './ObjectivePanel';
-
-const INITIAL_ROW_COUNT = 4;
 
 interface ObjectiveDetailProps {
     objectiveId: string;
@@ -33,17 +31,11 @@ export function ObjectiveDetail({ objectiveId }: ObjectiveDetailProps): ReactEle
     );
     return (
         <Screen scrolls={false} header={<TitleBar title={`${objective.id} ${objective.title}`} />}>
-            <FlatList
-                data={cards}
-                keyExtractor={(card) => card.id}
-                renderItem={({ item }) => <CardRow card={item} />}
-                initialNumToRender={INITIAL_ROW_COUNT}
-                ListHeaderComponent={listHeader}
-            />
+            <CardList cards={cards} header={listHeader} />
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
-    listHeading: { padding: SPACE.xs, paddingBottom: SPACE.sm },
+    listHeading: { marginTop: SPACE.xs, paddingHorizontal: SPACE.xs },
 });

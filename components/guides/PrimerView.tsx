@@ -27,18 +27,18 @@ export function PrimerView({ objectiveId }: PrimerViewProps): ReactElement {
         return <NotFoundScreen />;
     }
     return (
-        <Screen header={<TitleBar title={`${objective.id} ${objective.title}`} />}>
+        <Screen header={<TitleBar title="Primer" />}>
             <Panel style={styles.article}>
                 <View style={layout.tightStack}>
-                    <Text variant="tag" tone="accent">
-                        Primer
+                    <Text variant="title" headingLevel={2}>{`${objective.id} ${objective.title}`}</Text>
+                    <Text variant="reading" tone="neutral">
+                        {primer.summary}
                     </Text>
-                    <Text variant="prompt">{primer.summary}</Text>
                 </View>
                 <Divider />
                 {primer.sections.map(({ heading, body }) => (
                     <View key={heading} style={layout.tightStack}>
-                        <Text variant="heading" headingLevel={2}>
+                        <Text variant="heading" headingLevel={3}>
                             {heading}
                         </Text>
                         <Text variant="reading">{body}</Text>
@@ -69,6 +69,6 @@ export function PrimerView({ objectiveId }: PrimerViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    article: { gap: 20, padding: 20 },
+    article: { gap: 20 },
     sources: { padding: SPACE.xs },
 });

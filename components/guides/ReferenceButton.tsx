@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import Library from 'lucide-react-native/icons/library';
-import { Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
-import { useResource } from '../../hooks/useContent';
-import { usePreload } from '../../hooks/usePreload';
+import { useResourceStatus } from '../../hooks/useResourceStatus';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { LinkRow } from '../ui/LinkRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -15,11 +15,28 @@ import { Spinner } from '../ui/Spinner';
 /** Opens the list of reference sheets. */
 export function ReferenceButton(): ReactElement {
     const [isListOpen, setIsListOpen] = useState(false);
-    usePreload(useServices().content.guides);
+    const { value: guides, hasFailed, retryLoad } = useResourceStatus(useServices().content.guides);
 
     function openReference(sheetId: string): void {
         setIsListOpen(false);
         router.navigate(`/reference/${sheetId}`);
+    }
+
+    function renderList(): ReactElement {
+        if (hasFailed) {
+            const retryAction = { label: 'Try again', onPress: retryLoad };
+            return <Banner tone="negative" message="The reference sheets could not be loaded." action={retryAction} />;
+        }
+        if (!guides) {
+            return <Spinner />;
+        }
+        return (
+            <RowGroup>
+                {guides.sheets.map(({ id, title, summary }) => (
+                    <LinkRow key={id} title={title} detail={summary} onPress={() => openReference(id)} />
+                ))}
+            </RowGroup>
+        );
     }
 
     return (
@@ -33,27 +50,10 @@ export function ReferenceButton(): ReactElement {
             />
             {isListOpen && (
                 <Sheet title="Reference sheets" onClose={() => setIsListOpen(false)}>
-                    <Suspense fallback={<Spinner />}>
-                        <ReferenceList onSelect={openReference} />
-                    </Suspense>
+                    {renderList()}
                 </Sheet>
             )}
         </>
-    );
-}
-
-interface ReferenceListProps {
-    onSelect(sheetId: string): void;
-}
-
-function ReferenceList({ onSelect }: ReferenceListProps): ReactElement {
-    const { sheets } = useResource(useServices().content.guides);
-    return (
-        <RowGroup>
-            {sheets.map((sheet) => (
-                <LinkRow key={sheet.id} title={sheet.title} detail={sheet.summary} onPress={() => onSelect(sheet.id)} />
-            ))}
-        </RowGroup>
     );
 }
 

@@ -1,10 +1,16 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import type { QuizQuestion } from '../../lib/study/quizSession';
 import { ExplainedChoices } from '../question/ExplainedChoices';
 import { QuestionPrompt } from '../question/QuestionPrompt';
-import { LinkRow } from '../ui/LinkRow';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
 import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 interface MissedQuestionGroupProps {
     questions: readonly QuizQuestion[];
@@ -18,12 +24,15 @@ export function MissedQuestionGroup({ questions }: MissedQuestionGroupProps): Re
         <>
             <RowGroup heading="Missed questions">
                 {questions.map(({ card }) => (
-                    <LinkRow
-                        key={card.id}
-                        title={card.prompt}
-                        detail={`Answer: ${card.answer}`}
-                        onPress={() => setOpenCardId(card.id)}
-                    />
+                    <Touchable key={card.id} onPress={() => setOpenCardId(card.id)} style={[layout.row, styles.row]}>
+                        <View style={[layout.fill, layout.tightStack]}>
+                            <Text numberOfLines={3}>{card.prompt}</Text>
+                            <Text variant="action" tone="accent">
+                                {card.answer}
+                            </Text>
+                        </View>
+                        <Icon glyph={ChevronRight} />
+                    </Touchable>
                 ))}
             </RowGroup>
             {openQuestion && (
@@ -39,3 +48,7 @@ export function MissedQuestionGroup({ questions }: MissedQuestionGroupProps): Re
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+});

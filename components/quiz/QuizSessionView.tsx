@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useQuizSession } from '../../hooks/useQuizSession';
 import { formatCount } from '../../lib/format/numbers';
@@ -69,17 +71,31 @@ export function QuizSessionView({ scope, length }: QuizSessionViewProps): ReactE
         </>
     );
     return (
-        <Screen key={question.card.id} header={header} footer={footer}>
-            {questionNumber === 1 && questionCount < length && (
-                <Banner
-                    tone="info"
-                    message={`This quiz is shorter: only ${formatCount(questionCount, 'card is', 'cards are')} available.`}
-                />
-            )}
-            <QuizQuestionView question={question} onSelect={session.selectOption} />
+        <Screen scrolls={false} header={header} footer={footer}>
+            {/* The key starts each question at the top, with a new double-tap guard. */}
+            <ScrollView
+                key={question.card.id}
+                tabIndex={0}
+                style={styles.scroller}
+                contentContainerStyle={styles.content}
+            >
+                {questionNumber === 1 && questionCount < length && (
+                    <Banner
+                        tone="info"
+                        message={`This quiz is shorter: only ${formatCount(questionCount, 'card is', 'cards are')} available.`}
+                    />
+                )}
+                <QuizQuestionView question={question} onSelect={session.selectOption} />
+            </ScrollView>
             <KeyboardShortcuts
                 handlers={isAnswered ? { Enter: session.showNextQuestion, Space: session.showNextQuestion } : {}}
             />
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    // The scroll indicator belongs in the screen's gutter, not over the options.
+    scroller: { marginHorizontal: -SPACE.lg },
+    content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
+});

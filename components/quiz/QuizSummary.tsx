@@ -44,12 +44,14 @@ export function QuizSummary({ answers, unansweredCount, onContinue }: QuizSummar
     }
 
     const footer = (
-        <DoubleTapGuard>
-            <ButtonRow>
-                <Button variant={canStudyMisses ? 'outlined' : 'filled'} label="Finish" onPress={navigateBack} />
-                {canStudyMisses && <Button label="Study my misses" onPress={studyMisses} />}
-            </ButtonRow>
-        </DoubleTapGuard>
+        <View style={styles.footer}>
+            <DoubleTapGuard>
+                <ButtonRow>
+                    <Button variant={canStudyMisses ? 'outlined' : 'filled'} label="Finish" onPress={navigateBack} />
+                    {canStudyMisses && <Button label="Study my misses" onPress={studyMisses} />}
+                </ButtonRow>
+            </DoubleTapGuard>
+        </View>
     );
     return (
         <Screen footer={footer}>
@@ -103,6 +105,7 @@ export function QuizSummary({ answers, unansweredCount, onContinue }: QuizSummar
 }
 
 const styles = StyleSheet.create({
+    footer: { paddingTop: SPACE.md },
     score: { gap: SPACE.md },
     centered: { flexGrow: 1, justifyContent: 'center' },
 });
