@@ -1,0 +1,131 @@
+import { GOOD } from '../../lib/scheduling/grade';
+import { MINUTE_MS } from '../../lib/util/time';
+import { bank } from '../support/builtContent';
+import { gradeCard } from '../support/testStore';
+import { getButton, getHeading, getShownCard, gradeShownCard, launchApp, openTab } from './support/appDriver';
+import { expect, test } from './support/fixtures';
+import { answerShownQuestion, startQuiz } from './support/quizDriver';
+
+const objective = bank.objectives.find(({ id }) => id === '1.3');
+const objectiveName = `${objective.id} ${objective.title}`;
+const objectivePath = `/objective/${objective.id}`;
+const objectiveCards = bank.cards.filter((card) => card.objectiveId === objective.id);
+
+function getCardRow(page, card) {
+    return page.getByTestId('card-row').filter({ hasText: card.prompt });
+}
+
+function getStudyButton(page) {
+    return page.getByRole('button', { name: /^Study \d+ cards?$/ });
+}
+
+/** Returns a `prepare` step after which `cards` are due. */
+function createDueCards(cards) {
+    return async ({ store, clock }) => {
+        clock.advanceBy(-11 * MINUTE_MS);
+        await Promise.all(cards.map((card) => gradeCard(store, card.id, GOOD)));
+    };
+}
+
+test('a new user has Domain 1 open and Domains 2 to 5 locked, and Domain 3 opens the Paywall', async ({ page }) => {
+    await page.goto('/');
+    await getButton(page, 'Skip').click();
+    await getButton(page, 'Get started').click();
+    await openTab(page, 'Domains');
+
+    await expect(page.getByRole('button', { name: /^\d\.\d / })).toHaveText([/^1\.1/, /^1\.2/, /^1\.3/, /^1\.4/]);
+    await expect(page.getByRole('button', { name: ', locked' })).toHaveText([/^2 /, /^3 /, /^4 /, /^5 /]);
+    await page.getByRole('button', { name: '3 Security Architecture, locked' }).click();
+    await expect(getHeading(page, 'Unlock Saltdeck')).toBeVisible();
+});
+
+test('the unlock opens every objective', async ({ page }) => {
+    await launchApp(page, { path: '/domains', pro: true });
+    await expect(page.getByRole('button', { name: /^\d\.\d .*Not started$/ })).toHaveCount(bank.objectives.length);
+    await expect(page.getByRole('button', { name: ', locked' })).toHaveCount(0);
+});
+
+test('an objective shows its mastery and its due count', async ({ page }) => {
+    await launchApp(page, { path: '/domains', prepare: createDueCards(objectiveCards) });
+    await expect(getButton(page, `${objectiveName} ${objectiveCards.length} due 100%`)).toBeVisible();
+    await expect(page.getByText(`Free · ${objectiveCards.length} due`)).toBeVisible();
+});
+
+test('the card list shows the new state of a card after a session', async ({ page }) => {
+    const [card] = objectiveCards;
+    await launchApp(page, { path: '/domains', prepare: createDueCards([card]) });
+    await page.getByRole('button', { name: objectiveName }).click();
+    await expect(getCardRow(page, card)).toContainText('Learning');
+    await getStudyButton(page).click();
+    await gradeShownCard(page, 'Good');
+    await getButton(page, 'Done').click();
+    await getButton(page, 'Finish').click();
+    await expect(getCardRow(page, card)).toContainText('Review');
+});
+
+test('the card list scrolls to its last card', async ({ page }) => {
+    await launchApp(page, { path: objectivePath });
+    await getCardRow(page, objectiveCards[0]).hover();
+    await expect(async () => {
+        await page.mouse.wheel(0, 2000);
+        await expect(getCardRow(page, objectiveCards.at(-1))).toBeInViewport({ timeout: 500 });
+    }).toPass();
+});
+
+test('Study on an objective leaves out the due cards of other objectives', async ({ page }) => {
+    await launchApp(page, { path: objectivePath, prepare: createDueCards([bank.cards[0]]) });
+    await getStudyButton(page).click();
+    expect((await getShownCard(page)).objectiveId).toBe(objective.id);
+});
+
+test('Quiz on an objective leaves out the due cards of other objectives', async ({ page }) => {
+    await launchApp(page, { path: objectivePath, prepare: createDueCards([bank.cards[0]]) });
+    await startQuiz(page);
+    expect((await getShownCard(page)).objectiveId).toBe(objective.id);
+});
+
+test('a card suspended in Objective Detail stays out of Study and Quiz until it is unsuspended', async ({ page }) => {
+    const [card, otherCard] = objectiveCards;
+    const prepare = createDueCards([card, otherCard]);
+    await launchApp(page, { path: objectivePath, settings: { newPerDay: 0 }, prepare });
+
+    await test.step('suspend by long-press', async () => {
+        await getCardRow(page, card).click({ delay: 1000 });
+        await getButton(page, 'Suspend').click();
+        await expect(getCardRow(page, card)).toContainText('Suspended');
+    });
+    await test.step('a whole study session skips the card', async () => {
+        await getStudyButton(page).click();
+        expect(await gradeShownCard(page, 'Good')).toBe(otherCard);
+        await getButton(page, 'Finish').click();
+    });
+    await test.step('a whole quiz skips the card', async () => {
+        await startQuiz(page);
+        for (let index = 0; index < 10; index++) {
+            expect(await answerShownQuestion(page, { correctly: true })).not.toBe(card);
+            await getButton(page, index < 9 ? 'Next' : 'See results').click();
+        }
+        await getButton(page, 'Finish').click();
+    });
+    await test.step('unsuspend by the visible menu', async () => {
+        await getButton(getCardRow(page, card), 'Card options').click();
+        await getButton(page, 'Unsuspend').click();
+    });
+    await test.step('Study and Quiz show the card again', async () => {
+        await getStudyButton(page).click();
+        expect(await getShownCard(page)).toBe(card);
+        await getButton(page, 'Done').click();
+        await startQuiz(page);
+        expect(await getShownCard(page)).toBe(card);
+    });
+});
+
+for (const [path, heading] of [
+    ['/objective/3.1', 'Domain 3 is locked'],
+    ['/objective/9.9', 'Page not found'],
+]) {
+    test(`${path} shows a free user "${heading}"`, async ({ page }) => {
+        await launchApp(page, { path });
+        await expect(getHeading(page, heading)).toBeVisible();
+    });
+}
