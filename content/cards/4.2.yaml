@@ -124,6 +124,7 @@
       note: A tracker needs power and works poorly indoors.
     - option: Barcode
       note: Each label has to be visible to the scanner.
+  source: NIST CSRC Glossary, "Passive Tag" (SP 800-98)
 
 - id: enumeration-discovers-assets
   topic: Monitoring/asset tracking > Enumeration

@@ -1146,6 +1146,7 @@
       note: That calls for secure protocols such as SSH.
     - option: Admin accounts that are issued to impostors
       note: That is a failure of identity proofing.
+  source: MITRE ATT&CK T1548.005
 
 - id: just-in-time-elevation-log
   topic: Privileged access management tools > Just-in-time permissions

@@ -169,6 +169,7 @@
       note: That watches systems that are already running.
     - option: Feature branching
       note: That keeps lines of work apart and runs no tests itself.
+  source: NIST SP 800-190, section 2.3.1
 
 - id: pipeline-scan-does-not-gate
   topic: Use cases of automation and scripting > Continuous integration and testing

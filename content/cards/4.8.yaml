@@ -529,7 +529,7 @@
       note: Swap holds only fragments and outlasts the contents of RAM.
     - option: A SIEM log export
       note: Those are already safe on another system.
-  source: NIST SP 800-86, section 5.2.1.3
+  source: NIST SP 800-86, section 5.2.1
 
 - id: snapshot-acquires-virtual-machine
   topic: Digital forensics > Acquisition

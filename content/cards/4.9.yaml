@@ -77,7 +77,7 @@
   topic: Log data > Application logs
   kind: concept
   core: true
-  prompt: Which type of log shows which signed-in user changed a supplier's bank details inside an ERP system?
+  prompt: An investigator needs the audit trail of who changed a supplier's bank details. Which type of log, written by the ERP software itself, holds that trail?
   answer: Application log
   explanation: Only the application understands its own users, records and transactions. The OS and the network see just a process and an encrypted connection.
   wrong:

@@ -234,7 +234,7 @@
     - option: Kickback scheme
       note: No payment has been made in return for the award.
 
-- id: conflict-assessor-sells-fix
+- id: conflict-bid-scorer-recuses
   topic: Vendor selection > Conflict of interest
   kind: concept
   prompt: What should someone who scores vendor bids do on finding that they have a financial stake in one of the bidders?

@@ -510,7 +510,7 @@
     - option: Acceptable use
       note: That restricts what the customer may do with the service.
 
-- id: owner-accountable-after-outsourcing
+- id: ownership-claim-keeps-subject-rights
   topic: Privacy > Ownership
   kind: concept
   prompt: A company's terms of service say that it owns every record in its customer database. Under the GDPR, what happens to the access and erasure rights of customers who accept those terms?
