@@ -83,6 +83,7 @@ items:
             wrong: [PEAP with MS-CHAPv2, EAP-TTLS with PAP, EAP-MD5]
             note: The other three methods all authenticate the client with a password.
     explanation: Sites are usually joined with IPsec in tunnel mode, and roaming users with a TLS VPN that passes through restrictive networks. On the LAN, 802.1X controls the port and the EAP method decides what counts as proof.
+    source: NIST SP 800-77 Rev. 1, sections 4.1.1 and 8.2
     senses:
       MAC: Media Access Control
 
@@ -165,6 +166,7 @@ items:
         note: A silent rule improves detection and discourages nobody who is unaware of it.
       - option: Notify and compensate patients whose charts were misused
         note: Making amends afterward is corrective.
+    source: NIST SP 800-53 Rev. 5, AC-8
 
   - id: b-operational-control-samples
     objective: "1.1"
@@ -184,6 +186,7 @@ items:
       - text: The specification of the data center's fencing
         note: A barrier that stops people bodily is a physical control.
     explanation: The category depends on what carries the control out. Operational controls are performed by people in daily work, technical ones by systems and physical ones by barriers, while managerial ones plan and oversee the rest.
+    source: NIST SP 800-39, Appendix B
 
   - id: b-fire-exit-propped-open
     objective: "1.2"
@@ -198,7 +201,7 @@ items:
         note: The employee would pass the stronger check, and the testers would still follow.
       - option: A biometric lock and a badge reader
         note: Both authenticate whoever opens a door, and the testers opened neither one.
-    source: NIST SP 800-53 Rev. 5, PE-6(1)
+    source: NIST SP 800-53 Rev. 5, PE-3(8) and PE-6(1)
 
   - id: b-fewer-prompts-more-scrutiny
     objective: "1.2"
@@ -441,6 +444,7 @@ items:
         note: Nothing is echoed to the browser, and the delay arises on the server.
       - option: The page has a TOC/TOU race condition
         note: The requests come one at a time, and none competes with another.
+    source: OWASP Top 10:2021, A03
 
   - id: b-management-controller-flaw
     objective: "2.3"
@@ -782,6 +786,7 @@ items:
         note: The tunnel is what hid his location from the portal.
       - option: Keep every stored copy in a domestic data center
         note: Residency governs where data is kept and not where it is viewed.
+    source: OWASP Multifactor Authentication Cheat Sheet, "Geofencing"
 
   - id: b-files-after-download
     objective: "3.3"
@@ -810,6 +815,7 @@ items:
         note: That survives a failed disk and not a failed server.
       - option: A warm recovery site
         note: Bringing one into service takes people and hours.
+    source: NIST CSRC Glossary, "failover" (SP 800-53 Rev. 5)
 
   - id: b-backups-survive-admin-theft
     objective: "3.4"
@@ -844,6 +850,7 @@ items:
         note: That copy was healthy and was receiving no customers.
       - option: Add another region at the first provider
         note: The outage covered the whole of that provider.
+    source: NIST SP 800-53 Rev. 5, SC-22
 
   - id: b-cheapest-site-for-rto
     objective: "3.4"
@@ -1044,7 +1051,7 @@ items:
     type: choice
     prompt: A company has SPF and DKIM on its main mail system and now wants DMARC. Several departments send legitimate mail through outside services that IT has never listed, and none of that mail may be disrupted. What should the company publish first?
     answer: A policy of none with an address for reports
-    explanation: A DMARC policy of none changes nothing about delivery but makes receivers report who is sending as the domain. Once every legitimate source passes, the policy can be tightened to quarantine and then reject.
+    explanation: A DMARC policy of none changes nothing about delivery, and the reports sent to the listed address show who is sending as the domain. Once every legitimate source passes, the policy can be tightened to quarantine and then reject.
     wrong:
       - option: A policy of reject with an address for reports
         note: The unlisted services would be discovered by having their mail refused.
@@ -1167,6 +1174,7 @@ items:
         note: Signing in faster leaves all of the copying to be done.
       - option: A written checklist for the analysts
         note: The steps would be more consistent and just as manual.
+    source: NIST SP 800-215, section 3.4.1
 
   - id: b-intruder-back-in-two-days
     objective: "4.8"
@@ -1211,7 +1219,6 @@ items:
         note: Many built-in tasks do that on every server, so the implant would not stand out.
       - option: Compare the tasks' programs with the CVE list
         note: That catalogs flaws in legitimate products and does not identify implants.
-    source: NIST SP 800-53 Rev. 5, RA-10
 
   - id: b-what-was-typed-over-telnet
     objective: "4.9"
@@ -1381,7 +1388,6 @@ items:
         note: Confirmation took ten minutes and was not the source of the delay.
       - option: The credit
         note: A larger credit is owed only when a target is missed, and none was.
-    source: NIST CSRC Glossary, "service level agreement (SLA)" (SP 800-47 Rev. 1)
 
   - id: b-assessor-sells-the-fix
     objective: "5.3"
@@ -1469,7 +1475,7 @@ items:
     type: choice
     prompt: An audit committee wants an independent audit of the company's access control system, which the IT department owns. Four qualified people are available. Who is the best choice?
     answer: An internal auditor who signs in through it every day
-    explanation: Independence means having no stake in the result, and an employee can have it while an outsider lacks it. Nobody should give assurance on work that he or she designed, runs or answers to the owner for.
+    explanation: Independence means having no stake in the result, and an employee can have it while an outsider lacks it. That rules out anyone who designed the system, operates it or reports to its owner.
     wrong:
       - option: An audit manager who designed it in her previous job in IT
         note: She would be reviewing her own decisions.
@@ -1533,3 +1539,4 @@ items:
       - text: An ISP recording which work sites an employee visits
         note: With a full tunnel, the provider sees only a connection to the company's gateway.
     explanation: Disk encryption protects a laptop that is off, and a VPN protects traffic on its way. Guidance for remote work has to cover what remains, such as unlocked screens, shared devices and social engineering.
+    source: NIST SP 800-111, section 3.2

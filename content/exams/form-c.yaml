@@ -22,6 +22,7 @@ items:
         category: Discretionary
         note: Rights that users can hand on at will are this model's convenience and its weakness.
     explanation: "Ask what the decision rests on: an owner's choice, a label that the system enforces, a job, or a combination of properties checked at the time of the request."
+    source: NIST SP 800-53 Rev. 5, AC-3(3), (4), (7) and (13)
 
   - id: c-restart-after-blackout
     objective: "3.4"
@@ -204,6 +205,7 @@ items:
         note: A self-encrypting drive that locks with a PIN protects the data at rest.
       - option: Office Wi-Fi
         note: Enterprise mode authenticates each user, and the contract does not ask for WPA3.
+    source: OWASP Multifactor Authentication Cheat Sheet, "Introduction"
 
   - id: c-printer-touches-honeypot
     objective: "1.2"
@@ -358,11 +360,12 @@ items:
         note: He would pass the check, because the account is his own.
       - option: Encryption at rest on every volume
         note: An encrypted volume is as easy to delete as any other.
+    source: NIST SP 800-82 Rev. 3, section E.3.2
 
   - id: c-dormant-in-water-utility
     objective: "2.1"
     type: choice
-    prompt: A well-resourced foreign group has kept access to several ports and water utilities for three years. It has copied almost nothing and has contacted nobody, and it returns only to confirm that it can still reach the controls for pumps and cranes. What is its most likely motivation?
+    prompt: A well-resourced foreign group has kept access to several seaports and water utilities for three years. It has copied almost nothing and has contacted nobody, and it returns only to confirm that it can still reach the controls for pumps and cranes. What is its most likely motivation?
     answer: War
     explanation: Quietly maintaining the ability to operate critical infrastructure makes sense only for an actor who may one day want to disable it. That points to a state positioning itself for conflict.
     wrong:
@@ -372,6 +375,7 @@ items:
         note: Extortion needs a demand, and criminals make it before their access is lost.
       - option: Political beliefs
         note: A cause gains nothing from an intrusion that is kept secret.
+    source: NIST SP 800-12 Rev. 1, section 4.1.3
 
   - id: c-fake-recall-notice
     objective: "2.2"
@@ -687,6 +691,7 @@ items:
         note: The data plane is doing its job with the rules that it has.
       - option: Dividing the workloads into more VLANs
         note: New segments would also have to be programmed from the same place.
+    source: NIST SP 800-82 Rev. 3, section E.1.4
 
   - id: c-three-copies-one-zone
     objective: "3.1"
@@ -802,6 +807,7 @@ items:
         note: That format carries certificates only, and every visitor receives them.
       - option: The CRL from the issuing CA
         note: A revocation list is published so that anyone can check it.
+    source: NIST SP 800-77 Rev. 1, section 9.2.3.2
 
   - id: c-choose-second-site
     objective: "3.4"
@@ -851,6 +857,7 @@ items:
         note: With a quarter of seven away, fewer than six would remain.
       - option: "9"
         note: A spare for each shift would work, but it is one more than the plan requires.
+    source: NIST SP 800-34 Rev. 1, section 3.4.6
 
   - id: c-six-old-label-printers
     objective: "4.1"
@@ -860,11 +867,12 @@ items:
     explanation: Devices that cannot meet the wireless standard should not set the level for everyone else. A network of their own, with narrow access, limits what a cracked passphrase is worth.
     wrong:
       - option: Keep the whole staff network on WPA2 until they are replaced
-        note: Every user would go on sharing a passphrase for the sake of six devices.
+        note: Every user would have to share a passphrase for the sake of six devices.
       - option: Put them on a hidden SSID that is bridged to the staff VLAN
         note: A hidden name is easily discovered, and the passphrase would then open the staff network.
       - option: Join them to the guest network and let it reach that server
         note: Every visitor would gain a path to the printers and the server.
+    source: NIST SP 800-153, section 2.1.2
 
   - id: c-filter-keeps-being-bypassed
     objective: "4.1"
@@ -951,7 +959,6 @@ items:
         note: One update often closes several lesser flaws along with the critical one.
       - option: app04
         note: The new findings need their own review, but the host was examined and the critical one is gone.
-    source: NIST SP 800-40 Rev. 4, section 2.3.3
 
   - id: c-analyzer-patch-delayed
     objective: "4.3"
@@ -1014,6 +1021,7 @@ items:
         note: A leak would be delayed and not stopped.
       - option: Trigger only when a message holds over 100 such numbers
         note: Smaller leaks would pass, and long order lists would still be held.
+    source: RFC 4949, "primary account number"
 
   - id: c-parked-domain-spoofed
     objective: "4.5"
@@ -1029,7 +1037,7 @@ items:
       - text: An SPF record of v=spf1 ?all
         note: A neutral result makes no statement about any sender.
       - text: A DMARC record with p=none
-        note: That asks for reports and leaves delivery unchanged.
+        note: That asks receivers to take no action against mail that fails.
       - text: A DKIM record with a new key
         note: Publishing a key does not oblige anyone to sign, so unsigned forgeries are unaffected.
     explanation: A domain that sends no mail still needs protection, because anyone can put it in a message. With no legitimate senders to break, the strictest SPF and DMARC settings can be published at once.
@@ -1081,6 +1089,7 @@ items:
       - text: SRTP
         note: It protects voice and video streams.
     explanation: Port 69 is TFTP, which has neither sign-in nor encryption, and port 389 is LDAP, whose simple bind sends a password in the clear. Each should be replaced by a secure protocol that does the same job, and then disabled.
+    source: Debian netbase services list, "tftp" and "ldap"
 
   - id: c-incremented-passwords
     objective: "4.6"
@@ -1172,7 +1181,7 @@ items:
   - id: c-plan-was-on-the-server
     objective: "4.8"
     type: choice
-    prompt: During a ransomware attack, responders lose four hours because the response plan, the contact list and the insurer's hotline number are all on an encrypted file server. The review recommends keeping offline copies. Which phase of incident response does that improve?
+    prompt: During a ransomware attack, responders lose four hours because the response plan, the contact list and the insurer's hotline number are all on a file server that the attacker has encrypted. The review recommends keeping offline copies. Which phase of incident response does that improve?
     answer: Preparation
     explanation: Preparation covers everything that responders will need to have ready, on the assumption that normal systems may be unavailable. Lessons learned from one incident feed the preparation for the next.
     wrong:
@@ -1238,6 +1247,7 @@ items:
         note: Five hours behind UTC, 21:40 is 02:40 on the next day.
       - option: The VPN sign-in
         note: The Z marks UTC, so it came 15 minutes after the reset.
+    source: NIST SP 800-53 Rev. 5, AU-8
 
   - id: c-finding-against-guideline
     objective: "5.1"
@@ -1320,12 +1330,6 @@ items:
     objective: "5.3"
     type: choice
     prompt: The signed rules of engagement for a penetration test list 12 cloud addresses. On the first day, one of them turns out to serve an unrelated company's site. A developer at the client says that the application has moved to a new address and tells the tester to go ahead. What does she need before testing the new address?
-    exhibit: |
-      Scope     203.0.113.16/28
-      Excluded  203.0.113.20 (no longer the client's)
-      Hours     22:00-05:00
-      Allowed   scanning and exploitation
-      Barred    denial of service, social engineering
     answer: A scope amendment from the client's signatory
     explanation: Permission to test comes from the signed rules and covers only the targets that they name. When the facts and the document disagree, the tester pauses that part until someone with authority changes it in writing.
     wrong:
@@ -1365,6 +1369,7 @@ items:
         note: Freedom to walk away fits an arrangement that rests on goodwill.
       - option: The cities' security leads plan to meet every quarter
         note: Describing how the parties expect to cooperate is the document's purpose.
+    source: NIST CSRC Glossary, "Memorandum of Understanding or Agreement" (CNSSI 4009-2015)
 
   - id: c-erasure-sent-to-processor
     objective: "5.4"
@@ -1459,6 +1464,7 @@ items:
         note: A written claim from the person responsible is still unverified.
       - option: Screenshots of a restore that IT carried out
         note: The team could have chosen the one backup that it knew to be good.
+    source: NIST SP 800-53 Rev. 5, CP-9(2)
 
   - id: c-warning-spread-the-phish
     objective: "5.6"
@@ -1509,4 +1515,3 @@ items:
         note: Only the three flash drive incidents fall under it.
       - option: Operational security
         note: Oversharing accounts for just the two posts about travel.
-    source: NIST SP 800-53 Rev. 5, AT-2

@@ -69,6 +69,7 @@ items:
             wrong: [Accepted, Revoked, Expired, Name mismatch]
             note: Test CA is not in the browsers' trust store, so its signature counts for nothing.
     explanation: "A client accepts a certificate only when every check passes: the chain leads to a trusted root, today falls within the validity period, the name covers the host requested, and the issuer has not revoked it. One failure is enough for a warning."
+    source: RFC 4949, "certificate validation"
 
   - id: s-lone-bookkeeper
     objective: "1.1"
@@ -83,6 +84,7 @@ items:
         note: A self-review may catch slips, but it puts no second person in the way of fraud.
       - option: Encrypt the drive that holds the branch's accounting records
         note: Encryption protects the books from a thief and places no limit on what the bookkeeper pays.
+    source: NIST SP 800-82 Rev. 3, section F.7.1
 
   - id: s-defacement-control-gap
     objective: "1.1"
@@ -97,6 +99,7 @@ items:
         note: Blocking attacks is preventive and would not shorten the rebuild after one gets through.
       - option: A banner warning that intruders will be prosecuted
         note: A threat of prosecution is a deterrent and repairs nothing once it has been ignored.
+    source: NIST SP 800-53 Rev. 5, CP-10(4)
 
   - id: s-unlocked-screens
     objective: "1.1"
@@ -174,6 +177,7 @@ items:
         note: The intruder used the original and had no need of a copy.
       - option: An infrared motion sensor behind the door
         note: It would notice someone only after the door had opened to an accepted badge.
+    source: NIST SP 800-82 Rev. 3, section 6.2.1.4.2
 
   - id: s-sensor-for-hot-plant-room
     objective: "1.2"
@@ -274,6 +278,7 @@ items:
         note: Different salts give one customer different digests, and each can still be searched by brute force.
       - option: A masked number that shows the last four digits
         note: Many customers share their last four digits, so their records would be mixed together.
+    source: NIST SP 800-53 Rev. 5, SI-19(4)
 
   - id: s-key-stored-beside-data
     objective: "1.4"
@@ -323,6 +328,7 @@ items:
         note: A longer wait helps with a slow responder but still admits anyone when it is unreachable.
       - option: Staple the status of the portal's own certificate
         note: That tells clients about the server's certificate and checks nothing about theirs.
+    source: RFC 4949, "Online Certificate Status Protocol"
 
   - id: s-issuing-ca-key-stolen
     objective: "1.4"

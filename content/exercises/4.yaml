@@ -35,6 +35,7 @@
           wrong: [WPA2-Personal with TKIP, WPA2-Enterprise with CCMP, WPA2-Enterprise with TKIP, WEP with a 104-bit key]
           note: Without 802.1X the scanners need a pre-shared key, and AES-based CCMP is sound where TKIP and WEP are not.
   explanation: Personal modes share one passphrase, and Enterprise modes authenticate each client through 802.1X and RADIUS. WPA3-Personal adds SAE, which defeats the offline guessing that a captured WPA2-Personal handshake allows. Giving old devices their own network keeps their limits from weakening everyone else's.
+  source: NIST SP 800-77 Rev. 1, section 8.1.1
 
 - id: x-dispose-of-media
   title: Clear the disposal shelf
@@ -220,6 +221,7 @@
     - text: DNS over UDP from 192.0.2.9 to 203.0.113.53
       note: Rule 3 permits lookups to one resolver only, and this is a different address.
   explanation: Take each connection down the list and stop at the first rule whose source, destination and port all match. A broad rule placed early overrides a narrower one below it. Here rule 2 lets HTTPS past the block in rule 4, and rule 1 leaves rule 6 with no effect, so exceptions belong above the general rules.
+  source: NIST SP 800-41 Rev. 1, section 5.2.2
 
 - id: x-publish-mail-records
   title: Publish email authentication records
@@ -293,6 +295,7 @@
           wrong: [TCP 22, TCP 465, TCP 993, TCP 3389]
           note: On 636 the directory negotiates TLS before any credentials are sent.
   explanation: A cleartext protocol is secured either by wrapping it in TLS, as with IMAPS and LDAPS, or by swapping it for one built on SSH, as with Telnet and FTP. After moving the clients, close the old port so that nothing can fall back to it.
+  source: Debian netbase services list, "ssh", "imaps" and "ldaps"
 
 - id: x-federated-sign-in-flow
   title: Follow a federated sign-in
@@ -508,3 +511,4 @@
           wrong: [akim, cwong, dpatel]
           note: The firewall's 14:42 is 09:42 in local time, hours before cwong signed in to that laptop.
   explanation: Work from the event to the address, from the address to the device, and from the device to the account. DHCP reassigns addresses, so use the lease that was active at that moment. Convert every log to one time zone before comparing them, or the evidence will point at the wrong person.
+  source: NIST SP 800-86, section 6.4.2.1

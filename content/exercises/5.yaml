@@ -227,6 +227,7 @@
     - text: The data is erased within 60 days after the contract ends.
       note: Deletion at 30 days is comfortably inside the 60 allowed.
   explanation: Read a vendor's evidence for what it covers as well as for what it concludes. A clean report on another product proves nothing about yours, subcontractors extend where your data goes, and only the contract fixes how soon you hear of a breach. These gaps are easiest to close before signing.
+  source: NIST CSF 2.0, GV.SC-06
 
 - id: x-assign-privacy-roles
   title: Map the privacy roles
