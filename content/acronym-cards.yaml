@@ -400,6 +400,7 @@
       note: That carries traffic over a single link between two devices.
     - option: SaaS
       note: That puts the application and its data on a provider's servers.
+  source: NIST SP 800-86, section 7.2.4
 
 - id: pbx-toll-fraud-target
   objective: "2.2"
@@ -530,6 +531,7 @@
       note: Shuffling the layout is ASLR.
     - option: Share one copy of code among programs
       note: Shared code lives in a DLL.
+  source: MITRE ATT&CK T1622
 
 - id: dos-single-source-outage
   objective: "2.4"
@@ -619,6 +621,7 @@
       note: That is gained through XSS.
     - option: A flood of traffic from thousands of devices
       note: A flood on that scale is a DDoS attack.
+  source: MITRE ATT&CK T1104
 
 - id: xsrf-rides-signed-in-session
   objective: "2.4"
@@ -677,6 +680,7 @@
       note: That operates security tools for its customers.
     - option: CASB
       note: That is a customer's tool for policing use of such services.
+  source: OWASP Secure Cloud Architecture Cheat Sheet, "Shared Responsibility Model"
 
 - id: ot-controls-physical-world
   objective: "3.1"
@@ -734,6 +738,7 @@
       note: Hosted desktops come from VDI.
     - option: A separate broadcast domain on an office switch
       note: On a physical switch, that is a VLAN.
+  source: OWASP Secure Cloud Architecture Cheat Sheet, "VPCs and Subnets"
 
 - id: vde-hosted-workspace
   objective: "3.1"
@@ -880,6 +885,7 @@
       note: Its security standards are the 27000 series.
     - option: OWASP
       note: That community writes guidance on application security.
+  source: NIST SP 800-175B Rev. 1, section 2.3.2
 
 - id: man-spans-one-city
   objective: "3.2"
@@ -1275,6 +1281,7 @@
       note: That is the passphrase method of WPA3.
     - option: CCMP
       note: That encrypts the frames after a device has joined.
+  source: NIST SP 800-77 Rev. 1, section 8.1.1
 
 - id: scep-devices-request-certificates
   objective: "4.1"
@@ -1363,6 +1370,7 @@
       note: That arrived in 2018 and forbids TKIP.
     - option: WTLS
       note: That protected early mobile web browsing, not Wi-Fi.
+  source: NIST SP 800-77 Rev. 1, section 8.1.1
 
 - id: wtls-early-mobile-browsing
   objective: "4.1"
@@ -1435,6 +1443,7 @@
       note: That catalogs flaws in products, not signs of attack.
     - option: SCAP
       note: That standardizes how tools check a system's settings.
+  source: NIST SP 800-150, section 3.5
 
 - id: owasp-web-top-ten
   objective: "4.3"
@@ -1783,6 +1792,7 @@
     - option: The scopes that a user granted to an app
       note: Delegated scopes belong to OAuth.
   senses: { RBAC: Rule-based Access Control, MAC: Mandatory Access Control }
+  source: RFC 4949, "rule-based security policy"
 
 - id: tgt-forged-golden-ticket
   objective: "4.6"
@@ -1888,6 +1898,7 @@
       note: That expresses tests of a system's configuration.
     - option: PEM
       note: That wraps certificates and keys as text.
+  source: NIST SP 800-150, section 3.4.1
 
 - id: cso-physical-and-cyber
   objective: "5.1"
@@ -1988,6 +1999,7 @@
       note: That measures how long a fix takes.
     - option: RTO
       note: That is a target for restoring service, set by the business.
+  source: NIST SP 800-53 Rev. 5, SI-13
 
 - id: roi-gain-relative-to-cost
   objective: "5.2"

@@ -242,6 +242,7 @@
       note: Testers find exploitable paths, not unmet clauses of a standard.
     - option: Root cause analysis
       note: That explains why a particular failure happened.
+  source: NIST CSRC Glossary, "gap analysis" (SP 800-50r1)
 
 - id: adaptive-identity-signals
   topic: Zero Trust > Control Plane > Adaptive identity

@@ -14,10 +14,10 @@
       note: The desk logs requests and fields calls but has no authority to approve.
   source: NIST SP 800-128, section 3.3.2
 
-- id: change-process-step-order
+- id: change-verified-before-closing
   topic: Business processes impacting security operation > Approval process
   kind: concept
-  prompt: A tested and approved change has been implemented, and its documentation is up to date. Which step remains before the request can be closed?
+  prompt: A tested and approved change has been implemented, and its documentation is up to date. Which hands-on step remains before the request can be closed?
   answer: Verifying the result in production
   explanation: A change can install cleanly and still break a function or weaken a control. Checks afterward, such as a functional test and a vulnerability scan, show that it did what was approved.
   wrong:
@@ -187,6 +187,7 @@
       note: An RTO is the target for restoring service after an unplanned outage.
     - option: Mean time to repair
       note: MTTR is an average of past repair durations.
+  source: NIST SP 800-82 Rev. 3, section 5.2.5.2
 
 - id: latest-time-to-start-rollback
   topic: Business processes impacting security operation > Maintenance window

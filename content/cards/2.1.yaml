@@ -12,6 +12,7 @@
       note: It needs no profit, but it usually runs on volunteers and very little money.
     - option: Insider threat
       note: Its advantage is access that it was given, not a budget.
+  source: NIST SP 800-39, section 2.3.4
 
 - id: apt-long-term-foothold
   topic: Threat actors > Nation-state
@@ -135,6 +136,7 @@
       note: A whistleblower would already have had access; this group had to break in.
     - option: Competitor
       note: A rival would gain more by reading the emails in secret.
+  source: MITRE ATT&CK T1491.002
 
 - id: hacktivist-expected-attacks
   topic: Threat actors > Hacktivist

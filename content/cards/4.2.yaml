@@ -79,6 +79,7 @@
       note: Wiping the old content would have left the same low label in force.
     - option: Enumerating its open ports
       note: A list of services would not change how the server is prioritized.
+  source: NIST SP 800-53 Rev. 5, RA-2
 
 - id: inventory-comes-first
   topic: Monitoring/asset tracking > Inventory

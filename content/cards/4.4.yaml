@@ -386,6 +386,7 @@
       note: A legitimate program with a bug in it is not malware.
     - option: A DLP discovery scan
       note: That looks for sensitive data and ignores software versions.
+  source: NIST SP 800-115, section 4.3
 
 - id: agentless-polling-misses-brief-events
   topic: Tools > Agents/agentless
@@ -476,7 +477,7 @@
   topic: Tools > Antivirus
   kind: concept
   core: true
-  prompt: Which antivirus detection method can flag malware that nobody has cataloged yet by looking for suspicious traits in its code or actions?
+  prompt: Which antivirus detection method can flag malware that nobody has cataloged yet by looking for suspicious traits in its code, even before it runs?
   answer: Heuristic analysis
   explanation: Heuristics judge what a file resembles or does, so they can catch new and polymorphic malware. They also raise more false positives than exact matching.
   wrong:

@@ -254,6 +254,7 @@
       note: It comes second, since it needs the directory itself.
     - option: The email system
       note: The store does not depend on it, so it can wait until last.
+  source: NIST SP 800-34 Rev. 1, section 4.3.1
 
 - id: ir-lessons-learned-meeting
   topic: Process > Lessons learned
@@ -352,6 +353,7 @@
       note: Confirming and scoping took only ten minutes.
     - option: Eradication
       note: Removal took just 25 minutes once the hosts were cut off.
+  source: NIST SP 800-61 Rev. 2, section 3.3.1
 
 - id: root-cause-prevents-recurrence
   topic: Root cause analysis

@@ -509,6 +509,7 @@
       note: Being able to export a copy would not take the rights back from the provider.
     - option: Acceptable use
       note: That restricts what the customer may do with the service.
+  source: NIST SP 800-53 Rev. 5, SA-4(12)
 
 - id: ownership-claim-keeps-subject-rights
   topic: Privacy > Ownership

@@ -243,7 +243,7 @@
 - id: handbook-plain-language-reference
   topic: User guidance and training > Policy/handbooks
   kind: concept
-  prompt: Which resource gathers an organization's security rules in plain language, to be handed out at hiring and consulted later?
+  prompt: Which resource gathers an organization's AUP and other security rules in plain language, to be handed out at hiring and consulted later?
   answer: The employee handbook
   explanation: People cannot follow rules that they cannot find or understand. A good handbook says what to do in common situations and whom to contact, and is updated along with the policies.
   wrong:
@@ -267,6 +267,7 @@
       note: That deters theft and leaves the display in full view.
     - option: A hardware security key
       note: That strengthens sign-in but hides nothing afterward.
+  source: NIST SP 800-53 Rev. 5, PE-5
 
 - id: situational-stranger-at-door
   topic: User guidance and training > Situational awareness
@@ -342,6 +343,7 @@
       note: Those warn about stored logins that have appeared in leaks.
     - option: Clipboard clearing
       note: That removes a copied password from the user's own device.
+  source: OWASP Multifactor Authentication Cheat Sheet, "Advantages"
 
 - id: found-usb-hand-in
   topic: User guidance and training > Removable media and cables
@@ -452,7 +454,7 @@
 - id: remote-home-router-basics
   topic: User guidance and training > Hybrid/remote work environments
   kind: concept
-  prompt: Remote work training tells staff to turn on Wi-Fi encryption and update their home router's firmware. Which other router change matters most?
+  prompt: Remote work training tells staff to turn on Wi-Fi encryption, turn off WPS and remote management, and update their home router's firmware. Which other router change matters most?
   answer: Replacing the default admin password
   explanation: Factory credentials are widely published. Anyone who signs in with them can redirect DNS or open the home network to the internet.
   wrong:
