@@ -290,12 +290,12 @@
   answer: A European telecommunications research program
   explanation: It funded work on broadband networks from the late 1980s, including a project that evaluated integrity algorithms. The name refers to the sponsor and is not itself a cipher or a hash.
   wrong:
-    - option: A US agency that standardizes cryptography
-      note: That is NIST, which published the SHA family.
-    - option: A professional body for network standards
-      note: That is the IEEE, known for the 802 series.
-    - option: A nonprofit for web application security
-      note: That is OWASP, which designs no hash functions.
+    - option: A US government competition for new algorithms
+      note: NIST ran such contests, which produced AES and SHA-3.
+    - option: An international committee for network standards
+      note: The IEEE runs such a committee, known for the 802 series.
+    - option: A university project in distributed campus computing
+      note: That was Project Athena, which produced Kerberos.
 
 - id: ripemd-hash-outside-sha
   objective: "1.4"
@@ -1265,7 +1265,7 @@
       note: Attaching a drive to a phone uses USB OTG.
     - option: By a tap on a reader
       note: A tap is NFC, which is far too slow for firmware.
-    - option: On a new carrier card
+    - option: On a replacement SIM card
       note: A SIM holds subscriber details and not the phone's OS.
 
 - id: psk-one-secret-for-everyone

@@ -551,7 +551,7 @@
       note: Those are software environments, an unrelated use of the word.
     - option: Discarded drives and printouts
       note: Searching those is dumpster diving.
-  source: NIST SP 800-53 Rev. 5, PE-14
+  source: NIST SP 800-12 Rev. 1, section 10.13
 
 - id: environmental-hvac-setpoint
   topic: Physical attacks > Environmental

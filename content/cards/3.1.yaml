@@ -126,7 +126,6 @@
       note: A tunnel carries packets and does not merge account stores.
     - option: Matching the password rules on both sides
       note: Equally strong passwords do not make one account follow the other's status.
-  source: MITRE ATT&CK T1021.007
 
 - id: cloud-vendor-lock-in
   topic: Architecture and infrastructure concepts > Cloud > Third-party vendors

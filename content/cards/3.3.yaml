@@ -723,6 +723,7 @@
       note: Ciphertext is not realistic test data, and a key restores the original.
     - option: Data deduplication
       note: That removes repeated data to save space and hides nothing.
+  source: NIST SP 800-53 Rev. 5, SI-19(4)
 
 - id: dynamic-masking-for-support-agents
   topic: Methods to secure data > Masking

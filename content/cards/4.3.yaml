@@ -699,7 +699,7 @@
 - id: who-approves-patch-exception
   topic: Vulnerability response and remediation > Exceptions and exemptions
   kind: concept
-  prompt: Who should sign off on leaving a confirmed vulnerability unfixed beyond the policy deadline?
+  prompt: A confirmed vulnerability in a payroll system will stay unfixed beyond the policy deadline. The CISO advises on such exceptions but does not approve them. Which person should formally accept the exposure?
   answer: The manager who owns the business risk
   explanation: Granting an exception is accepting risk, so it takes someone with authority over the affected business and accountability for the loss. Security staff advise and keep the record.
   wrong:

@@ -215,7 +215,6 @@
       note: That records package installations and removals.
     - option: lastlog
       note: That keeps each user's latest sign-in but no commands.
-  source: MITRE ATT&CK T1070.002
 
 - id: ids-log-names-the-attack
   topic: Log data > IPS/IDS logs

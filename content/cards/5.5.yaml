@@ -242,7 +242,7 @@
       note: A regulator's report from March would be just as out of date.
     - option: It is paid for by its subject
       note: Even a wholly impartial assessor could not vouch for something built later.
-  source: NIST SP 800-82 Rev. 3, section 4.1.2
+  source: NIST SP 800-115, section 6.2
 
 - id: third-party-audit-most-credible
   topic: External > Independent third-party audit
