@@ -9,6 +9,7 @@ import { useProgress } from '../../hooks/useStudyData';
 import { hasTakenForm, listExamResults } from '../../lib/exam/examResults';
 import { sortUnlockedFirst } from '../../lib/exam/formLocks';
 import { openTab } from '../shell/navigation';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { LinkRow } from '../ui/LinkRow';
@@ -57,21 +58,23 @@ export function ExamListScreen(): ReactElement {
                     <FormRow key={form.id} form={form} isTaken={hasTakenForm(progress, form.id)} />
                 ))}
             </RowGroup>
-            <RowGroup heading="Untimed practice">
-                <LinkRow
-                    icon={Puzzle}
-                    title="Hands-on exercises"
-                    detail="Open an objective to match, order and configure."
-                    onPress={() => openTab('/domains')}
-                />
-            </RowGroup>
-            {results.length > 0 && (
-                <RowGroup heading="Your results">
-                    {results.map((result) => (
-                        <ResultRow key={result.id} result={result} />
-                    ))}
+            <AfterFirstPaint>
+                <RowGroup heading="Untimed practice">
+                    <LinkRow
+                        icon={Puzzle}
+                        title="Hands-on exercises"
+                        detail="Open an objective to match, order and configure."
+                        onPress={() => openTab('/domains')}
+                    />
                 </RowGroup>
-            )}
+                {results.length > 0 && (
+                    <RowGroup heading="Your results">
+                        {results.map((result) => (
+                            <ResultRow key={result.id} result={result} />
+                        ))}
+                    </RowGroup>
+                )}
+            </AfterFirstPaint>
         </Screen>
     );
 }

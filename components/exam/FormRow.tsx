@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useIsPro } from '../../hooks/useRecord';
 import type { ExamForm } from '../../lib/content/examTypes';
 import { isFormUnlocked } from '../../lib/exam/formLocks';
@@ -16,7 +16,7 @@ interface FormRowProps {
 }
 
 /** An exam form. A locked one opens the Paywall. */
-export function FormRow({ form, isTaken }: FormRowProps): ReactElement {
+export const FormRow = memo(function FormRow({ form, isTaken }: FormRowProps): ReactElement {
     const isPro = useIsPro();
     const detail = `${formatCount(form.items.length, 'question')} · ${form.durationMinutes} min`;
     if (!isFormUnlocked(form, isPro)) {
@@ -28,4 +28,4 @@ export function FormRow({ form, isTaken }: FormRowProps): ReactElement {
             {isTaken ? <Badge label="Taken" /> : !isPro && <Badge tone="positive" label="Free" />}
         </LinkRow>
     );
-}
+});

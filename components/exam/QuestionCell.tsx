@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
@@ -20,13 +20,7 @@ interface QuestionCellProps extends GridCell {
 }
 
 /** Color is not the only signal: an answered cell is solid, and one that needs attention has an icon. */
-export const QuestionCell = memo(function QuestionCell({
-    itemIndex,
-    status,
-    isFlagged,
-    isCurrent,
-    onSelect,
-}: QuestionCellProps): ReactElement {
+export function QuestionCell({ itemIndex, status, isFlagged, isCurrent, onSelect }: QuestionCellProps): ReactElement {
     const palette = usePalette();
     const { label, tone, icon } = QUESTION_STATUSES[status];
     const colors = useSurfaceColors(status === 'unanswered' ? undefined : tone);
@@ -54,7 +48,7 @@ export const QuestionCell = memo(function QuestionCell({
             )}
         </Touchable>
     );
-});
+}
 
 const styles = StyleSheet.create({
     cell: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: CORNER.control },

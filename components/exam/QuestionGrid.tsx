@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/theme';
 import { Badge } from '../ui/Badge';
@@ -7,9 +7,11 @@ import { FLAGGED_LABEL, QUESTION_STATUSES } from './examLabels';
 import { QuestionCell, type GridCell } from './QuestionCell';
 
 const CELL_INSET = 3;
-const MIN_COLUMN_WIDTH = MIN_TOUCH_SIZE + 2 * CELL_INSET;
+const MIN_SLOT_SIZE = MIN_TOUCH_SIZE + 2 * CELL_INSET;
 /** As many as fit the widest sheet. */
 const MAX_COLUMN_COUNT = 10;
+/** The other cells are drawn while the sheet slides in. Their space is reserved from the start. */
+const INITIAL_CELL_COUNT = 14;
 
 interface QuestionGridProps {
     cells: readonly GridCell[];
@@ -19,17 +21,20 @@ interface QuestionGridProps {
 
 /** Numbered cells that jump to a question, under a legend that counts each status. */
 export function QuestionGrid({ cells, currentIndex, onSelect }: QuestionGridProps): ReactElement {
+    const drawnCount = useDeferredValue(cells.length, INITIAL_CELL_COUNT);
     const availableWidth = useWindowDimensions().width - 2 * SPACE.lg;
-    const columnCount = Math.min(Math.floor(availableWidth / MIN_COLUMN_WIDTH), MAX_COLUMN_COUNT);
+    const columnCount = Math.min(Math.floor(availableWidth / MIN_SLOT_SIZE), MAX_COLUMN_COUNT);
     // Just under 100, so that rounding cannot wrap the last column.
-    const columnStyle = { width: `${99.9 / columnCount}%` } as const;
+    const slotWidth = { width: `${99.9 / columnCount}%` } as const;
     return (
         <View style={layout.stack}>
             <GridLegend cells={cells} />
             <View style={styles.grid}>
-                {cells.map((cell) => (
-                    <View key={cell.itemIndex} style={[styles.column, columnStyle]}>
-                        <QuestionCell {...cell} isCurrent={cell.itemIndex === currentIndex} onSelect={onSelect} />
+                {cells.map((cell, position) => (
+                    <View key={cell.itemIndex} style={[styles.slot, slotWidth]}>
+                        {position < drawnCount && (
+                            <QuestionCell {...cell} isCurrent={cell.itemIndex === currentIndex} onSelect={onSelect} />
+                        )}
                     </View>
                 ))}
             </View>
@@ -61,5 +66,5 @@ function GridLegend({ cells }: GridLegendProps): ReactElement {
 const styles = StyleSheet.create({
     legend: { justifyContent: 'center' },
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_INSET },
-    column: { padding: CELL_INSET },
+    slot: { minHeight: MIN_SLOT_SIZE, padding: CELL_INSET },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ExamResult } from '../../lib/exam/examResults';
 import { computeScore } from '../../lib/exam/scoreBreakdown';
 import { formatTimestamp } from '../../lib/format/dates';
@@ -14,7 +14,7 @@ interface ResultRowProps {
 }
 
 /** A past result. It opens the breakdown. */
-export function ResultRow({ result }: ResultRowProps): ReactElement {
+export const ResultRow = memo(function ResultRow({ result }: ResultRowProps): ReactElement {
     return (
         <LinkRow
             title={result.formTitle}
@@ -25,4 +25,4 @@ export function ResultRow({ result }: ResultRowProps): ReactElement {
             <Text variant="action">{formatPercent(computeScore(result.answers).ratio)}</Text>
         </LinkRow>
     );
-}
+});

@@ -66,12 +66,12 @@ function GridContent({ session, state, onChange, closeAndRun }: ContentProps): R
     }));
     return (
         <>
+            <Button variant="outlined" label="Finish exam" onPress={() => onChange('submit')} />
             <QuestionGrid
                 cells={cells}
                 currentIndex={state.itemIndex}
                 onSelect={(itemIndex) => closeAndRun(() => session.showItem(itemIndex))}
             />
-            <Button label="Finish exam" onPress={() => onChange('submit')} />
         </>
     );
 }

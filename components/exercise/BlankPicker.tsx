@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     header: { alignContent: 'center' },
     slot: {
         maxWidth: '100%',
+        marginLeft: 'auto',
         paddingHorizontal: SPACE.md,
         paddingVertical: SPACE.sm,
         borderWidth: 1,
