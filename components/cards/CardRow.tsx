@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/theme';
 import type { Card } from '../../lib/content/types';
@@ -11,19 +11,16 @@ import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { CardBadges } from './CardBadges';
-import { CardMenuSheet } from './CardMenuSheet';
 
 interface CardRowProps {
     card: Card;
     /** For search results, where the match is often the answer. */
     showsAnswer?: boolean;
+    onOpenMenu(card: Card): void;
 }
 
 /** One card on a panel of its own. CardList spaces and virtualizes these rows. */
-export const CardRow = memo(function CardRow({ card, showsAnswer = false }: CardRowProps): ReactElement {
-    // An open menu keeps its card when the list gives this row another.
-    const [menuCard, setMenuCard] = useState<Card | null>(null);
-
+export const CardRow = memo(function CardRow({ card, showsAnswer = false, onOpenMenu }: CardRowProps): ReactElement {
     function openDetails(): void {
         Keyboard.dismiss();
         router.navigate(`/card/${card.id}`);
@@ -31,7 +28,7 @@ export const CardRow = memo(function CardRow({ card, showsAnswer = false }: Card
 
     function openMenu(): void {
         Keyboard.dismiss();
-        setMenuCard(card);
+        onOpenMenu(card);
     }
 
     function handleLongPress(): void {
@@ -64,7 +61,6 @@ export const CardRow = memo(function CardRow({ card, showsAnswer = false }: Card
                 onPress={openMenu}
                 style={styles.menuButton}
             />
-            {menuCard && <CardMenuSheet card={menuCard} onClose={() => setMenuCard(null)} />}
         </Panel>
     );
 });

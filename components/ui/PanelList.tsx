@@ -14,7 +14,6 @@ export function PanelList<Item>(props: PanelListProps<Item>): ReactElement {
     return (
         <FlatList
             windowSize={WINDOW_SIZE_SCREENS}
-            // A row's sheet is a React descendant of the list, which would otherwise take its first tap too.
             keyboardShouldPersistTaps="handled"
             onScrollBeginDrag={Keyboard.dismiss}
             contentContainerStyle={styles.content}

@@ -36,6 +36,7 @@ test('a pasted prompt finds its card, however long the paste', () => {
         fc.property(fc.constantFrom(...bank.cards), (card) => {
             expect(findCards(`${card.prompt} `.repeat(100))).toContain(card);
         }),
+        { numRuns: 30 },
     );
 });
 

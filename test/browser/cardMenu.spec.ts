@@ -31,7 +31,7 @@ test('the primer opens from the menu, and Back returns to the revealed card', as
     await getButton(page, 'Show answer').click();
     await runCardAction(page, `Read the primer for ${card.objectiveId}`);
     await expect(page).toHaveURL(`/primer/${card.objectiveId}`);
-    await page.goBack();
+    await getButton(page, 'Back').click();
     await expect(page.getByTestId('answer')).toHaveText(card.answer);
 });
 
