@@ -2,12 +2,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileService } from '../../lib/files/fileService';
+import { writeTextInSlices } from '../../lib/files/textSlices';
 
 export const nativeFiles: FileService = {
     shareFile: async ({ name, mimeType, text }) => {
         const file = new File(Paths.cache, name);
         file.create({ overwrite: true });
-        file.write(text);
+        await writeTextInSlices(text, (slice) => file.write(slice, { append: true }));
         await shareAsync(file.uri, { mimeType });
     },
     pickFile: async () => {
