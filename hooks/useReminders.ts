@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import { useToast } from '../contexts/ToastContext';
 import { useUserStore } from '../contexts/UserStoreContext';
@@ -19,7 +20,8 @@ export function useReminders(isInSession: boolean, onTap: () => void): void {
 
     const updateSchedule = useEffectEvent(() => void scheduler.updateSchedule().catch(showFailure));
     const handleDataChange = useEffectEvent(() => {
-        if (!isInSession) {
+        // In the background, a change comes from sync and not from a grade.
+        if (!isInSession || AppState.currentState === 'background') {
             scheduler.updateScheduleIfStale().catch(showFailure);
         }
     });
