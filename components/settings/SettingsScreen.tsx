@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { SyncSection } from '../sync/SyncSection';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { PageTitle } from '../ui/PageTitle';
 import { Screen } from '../ui/Screen';
 import { AboutSection } from './AboutSection';
@@ -10,21 +11,18 @@ import { ReminderSection } from './ReminderSection';
 import { StudySection } from './StudySection';
 
 export function SettingsScreen(): ReactElement {
-    const hasPainted = useDeferredValue(true, false);
     return (
         <Screen>
             <PageTitle title="Settings" />
             <StudySection />
             <ReminderSection />
             <SyncSection />
-            {hasPainted && (
-                <>
-                    <AppearanceSection />
-                    <PurchaseSection />
-                    <DataSection />
-                    <AboutSection />
-                </>
-            )}
+            <AfterFirstPaint>
+                <AppearanceSection />
+                <PurchaseSection />
+                <DataSection />
+                <AboutSection />
+            </AfterFirstPaint>
         </Screen>
     );
 }
