@@ -1,0 +1,66 @@
+import { getButton, readSavedStore } from './support/appDriver';
+import { expect } from './support/fixtures';
+import {
+    chooseBackupFile,
+    confirmRestore,
+    exportBackup,
+    getRow,
+    openBackupScreen,
+    resetAndOnboard,
+} from './support/settingsDriver';
+import { signIn } from './support/syncDriver';
+import { test } from './support/syncFixtures';
+
+async function readCardStates(page) {
+    return (await readSavedStore(page)).getProgress().cardStates;
+}
+
+/** Repeats the sync, because the other device uploads in the background. */
+async function expectCardStatesAfterSync(page, expected) {
+    await expect(async () => {
+        await getRow(page, 'Sync now').click();
+        await expect(getRow(page, 'Sync now')).toBeEnabled();
+        expect(await readCardStates(page)).toEqual(expected);
+    }).toPass();
+}
+
+test('export, reset, restore and sync give the same card states on two devices', async ({
+    page: phone,
+    tablet,
+    launchWithServer,
+    mailCatcher,
+    email,
+}) => {
+    await launchWithServer(phone, { reviewCount: 300 });
+    await signIn(phone, mailCatcher, email);
+    await launchWithServer(tablet);
+    await signIn(tablet, mailCatcher, email);
+    const expected = await readCardStates(phone);
+    expect(expected.size).toBeGreaterThan(0);
+    await expectCardStatesAfterSync(tablet, expected);
+
+    await openBackupScreen(phone);
+    const backup = await exportBackup(phone);
+    await getButton(phone, 'Back').click();
+    await resetAndOnboard(phone);
+    await expectCardStatesAfterSync(tablet, new Map());
+
+    await openBackupScreen(phone);
+    await chooseBackupFile(phone, backup);
+    await confirmRestore(phone);
+    await expectCardStatesAfterSync(tablet, expected);
+    await getButton(phone, 'Back').click();
+    await expectCardStatesAfterSync(phone, expected);
+});
+
+test('Reset warns a signed-in user that every device is reset', async ({
+    page,
+    launchWithServer,
+    mailCatcher,
+    email,
+}) => {
+    await launchWithServer(page);
+    await signIn(page, mailCatcher, email);
+    await getButton(page, 'Reset progress').click();
+    await expect(page.getByRole('dialog')).toContainText('every device on your account is reset');
+});

@@ -1,0 +1,42 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import { getButton, getHeading, openTab } from './appDriver';
+
+/** A row's accessible name is its title followed by its detail. */
+export function getRow(page, title) {
+    return page.getByRole('button', { name: new RegExp(`^${title}`) });
+}
+
+/** Resets from Settings, accepts Onboarding's defaults and waits for Home. */
+export async function resetAndOnboard(page) {
+    await getButton(page, 'Reset progress').click();
+    await page.getByRole('textbox', { name: 'Type RESET to confirm' }).fill('RESET');
+    await page.getByRole('button', { name: /^Reset (this|every) device$/ }).click();
+    await getButton(page, 'Skip').click();
+    await getButton(page, 'Get started').click();
+    await expect(getHeading(page, 'Today')).toBeVisible();
+}
+
+export async function openBackupScreen(page) {
+    await openTab(page, 'Settings');
+    await getRow(page, 'Backup').click();
+}
+
+/** Returns the contents of the downloaded file. */
+export async function exportBackup(page) {
+    const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Export backup').click()]);
+    return readFile(await download.path());
+}
+
+/** `file` is a path or the file's contents. */
+export async function chooseBackupFile(page, file) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Choose a file').click()]);
+    await chooser.setFiles(
+        Buffer.isBuffer(file) ? { name: 'backup.json', mimeType: 'application/json', buffer: file } : file,
+    );
+}
+
+export async function confirmRestore(page) {
+    await getButton(page, 'Restore').click();
+    await expect(page.getByRole('alert')).toHaveText('Backup restored.', { timeout: 60_000 });
+}
