@@ -64,10 +64,10 @@ export function PlanInputStep({ data, minutesPerDay, onChangeMinutes, onSubmit }
                 onChange={onChangeMinutes}
             />
             {isExamTooFar && <Banner tone="info" message="You can make a plan once your exam is within a year." />}
-            <Panel title="Your pace now" trailing={<PaceBadge status={pace.status} />}>
-                <Text tone="neutral">{pace.message}</Text>
-            </Panel>
             <AfterFirstPaint>
+                <Panel title="Your pace now" trailing={<PaceBadge status={pace.status} />}>
+                    <Text tone="neutral">{pace.message}</Text>
+                </Panel>
                 <ReadinessPanel data={data} linksToPlan={false} />
                 {hasPlan && <RemovePlanButton />}
             </AfterFirstPaint>

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useDailyStudyData } from '../../hooks/useDailyStudyData';
 import { useSlicedTask } from '../../hooks/useSlicedTask';
 import { formatPercent } from '../../lib/format/numbers';
@@ -22,7 +22,10 @@ interface ReadinessPanelProps {
 }
 
 /** Estimated recall by domain, today and on exam day. */
-export function ReadinessPanel({ data, linksToPlan = true }: ReadinessPanelProps): ReactElement {
+export const ReadinessPanel = memo(function ReadinessPanel({
+    data,
+    linksToPlan = true,
+}: ReadinessPanelProps): ReactElement {
     const dailyData = useDailyStudyData(data);
     const readiness = useMemo(() => computeReadiness(dailyData, dailyData.time.now), [dailyData]);
     const examReadiness = useExamReadiness(dailyData);
@@ -49,7 +52,7 @@ export function ReadinessPanel({ data, linksToPlan = true }: ReadinessPanelProps
             {linksToPlan && <Button variant="outlined" label="Open exam plan" onPress={openPlan} />}
         </Panel>
     );
-}
+});
 
 /** Undefined while the simulation runs, and without an exam date to plan for. */
 function useExamReadiness(data: StudyData): Readiness | undefined {
