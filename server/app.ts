@@ -20,6 +20,9 @@ const MAX_REQUESTS_PER_MINUTE = 1200;
 const REQUEST_READ_TIMEOUT_MS = 30 * SECOND_MS;
 const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
 
+/** A smaller response fits TCP's initial window, so compressing it would cost CPU and save no round trip. */
+const MIN_COMPRESSED_BYTES = 12_000;
+
 export interface AppOptions extends Pick<ServerContext, 'mailer' | 'getTime'> {
     config: Config;
 }
@@ -63,7 +66,11 @@ async function registerPlugins(app: FastifyInstance, config: Config): Promise<vo
         errorResponseBuilder: (_request, { after }) =>
             new HttpError(429, 'rate-limited', `Too many requests from this client; retry in ${after}`),
     });
-    await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+    await app.register(fastifyCompress, {
+        encodings: ['gzip'],
+        threshold: MIN_COMPRESSED_BYTES,
+        globalDecompression: false,
+    });
 }
 
 function registerRoutes(app: FastifyInstance, context: ServerContext): void {

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -6,7 +5,7 @@ import { Client } from 'pg';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { computeChecksum } from '../lib/sync/protocol/checksum';
 import { createRange } from '../lib/util/collections';
-import { startServerDependencies, startServerProcess } from '../test/sync/serverProcess';
+import { buildServer, startServerDependencies, startServerProcess } from '../test/sync/serverProcess';
 import { createCredentials, createWireLogs, getSortedIds, pullAllPages, TEST_EMAIL } from '../test/sync/wireFixtures';
 
 const WAIT_OPTIONS = { timeout: 8000 };
@@ -64,8 +63,7 @@ test('the server exits when AUTH_SECRET has changed', async () => {
 test('the built server runs outside the repository', async () => {
     const outputDirectory = mkdtempSync(path.join(tmpdir(), 'saltdeck-server-'));
     onTestFinished(() => rmSync(outputDirectory, { recursive: true }));
-    execFileSync(process.execPath, ['--import', 'tsx', 'scripts/buildServer.ts']);
-    cpSync('dist/server', outputDirectory, { recursive: true });
+    cpSync(path.dirname(buildServer()), outputDirectory, { recursive: true });
     const server = await startServer({}, [path.join(outputDirectory, 'main.mjs')]);
     const token = await signIn(server);
     const logs = createWireLogs(50);

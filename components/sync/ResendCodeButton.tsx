@@ -1,10 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useSyncAction } from '../../hooks/useSyncAction';
 import { useSyncClient } from '../../hooks/useSyncClient';
+import { formatCount } from '../../lib/format/numbers';
 import { SECOND_MS } from '../../lib/util/time';
 import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
 import { FailureBanner } from './FailureBanner';
 
 /** A new code replaces the last one, so the first email gets time to arrive. */
@@ -40,16 +44,21 @@ export function ResendCodeButton({ email }: ResendCodeButtonProps): ReactElement
         showToast('A new code is on its way.');
     }
 
+    if (isWaiting) {
+        return (
+            <Text tone="neutral" centered style={styles.countdown}>
+                {`You can ask for a new code in ${formatCount(remainingSeconds, 'second')}.`}
+            </Text>
+        );
+    }
     return (
         <>
             <FailureBanner failure={failure} />
-            <Button
-                variant="text"
-                label={isWaiting ? `Send a new code in ${remainingSeconds} sec` : 'Send a new code'}
-                disabled={isWaiting}
-                busy={isBusy}
-                onPress={() => runAction(resendCode)}
-            />
+            <Button variant="text" label="Send a new code" busy={isBusy} onPress={() => runAction(resendCode)} />
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    countdown: { paddingVertical: SPACE.md, fontVariant: ['tabular-nums'] },
+});

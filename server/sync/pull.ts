@@ -1,59 +1,52 @@
-import type { PoolClient } from 'pg';
 import { MAX_BATCH_BYTES, MAX_ENTRIES_PER_CALL } from '../../lib/sync/protocol/limits';
 import { encodeSettings, type PullResponse } from '../../lib/sync/protocol/syncMessages';
 import { encodeTimestamp } from '../../lib/sync/protocol/timestamp';
 import type { ServerContext } from '../context';
-import { runTransaction } from '../database';
-import type { EntryRow } from './pushRules';
-import { readUser } from './userRow';
+import { requireUserRow, type UserRow } from './userRow';
 
-interface PageRow extends Pick<EntryRow, 'kind' | 'body'> {
-    receivedAt: number;
-    hasNext: boolean;
+interface PageRow extends Pick<UserRow, 'settings' | 'resetAt' | 'checksum' | 'entryCount'> {
+    logs: unknown[];
+    events: unknown[];
+    nextSince: number;
+    hasMore: boolean;
 }
 
-/** Returns the entries received after `since`. One snapshot serves both queries, so the checksum matches the page. */
-export async function readPage(context: ServerContext, userId: string, since: number): Promise<PullResponse> {
-    const { user, rows } = await runTransaction(
-        context.pool,
-        async (client) => ({ user: await readUser(client, userId), rows: await readPageRows(client, userId, since) }),
-        'REPEATABLE READ',
+/**
+ * One statement reads one snapshot, so the checksum always matches the page.
+ * In `running_bytes`, each body counts one more byte for the comma that follows it.
+ */
+const SELECT_PAGE = `
+    WITH candidates AS (
+        SELECT kind, body, received_at,
+               sum(octet_length(body) + 1) OVER receipt_order AS running_bytes,
+               lead(received_at) OVER receipt_order IS NOT NULL AS has_next
+        FROM entries
+        WHERE user_id = $1 AND received_at > $2
+        WINDOW receipt_order AS (ORDER BY received_at ROWS UNBOUNDED PRECEDING)
+        ORDER BY received_at
+        LIMIT $3
+    ), page AS (
+        SELECT coalesce(json_agg(body::json ORDER BY received_at) FILTER (WHERE kind = 'review'), '[]') AS logs,
+               coalesce(json_agg(body::json ORDER BY received_at) FILTER (WHERE kind = 'event'), '[]') AS events,
+               coalesce(max(received_at), $2) AS "nextSince",
+               coalesce(bool_and(has_next), false) AS "hasMore"
+        FROM candidates
+        WHERE running_bytes <= $4
+    )
+    SELECT page.*, settings, reset_at AS "resetAt", checksum, entry_count AS "entryCount"
+    FROM users, page
+    WHERE users.id = $1`;
+
+/** Returns the entries received after `since`, as many as the limits of one call allow. */
+export async function readPage({ pool, getTime }: ServerContext, userId: string, since: number): Promise<PullResponse> {
+    const page = requireUserRow(
+        await pool.query<PageRow>(SELECT_PAGE, [userId, since, MAX_ENTRIES_PER_CALL, MAX_BATCH_BYTES]),
     );
-    const lastRow = rows.at(-1);
     return {
-        logs: parseBodies(rows, 'review'),
-        events: parseBodies(rows, 'event'),
-        settings: user.settings && encodeSettings(user.settings),
-        resetAt: user.resetAt === null ? null : encodeTimestamp(user.resetAt),
-        nextSince: encodeTimestamp(lastRow?.receivedAt ?? since),
-        hasMore: lastRow?.hasNext ?? false,
-        checksum: user.checksum,
-        entryCount: user.entryCount,
-        serverTime: encodeTimestamp(context.getTime()),
+        ...page,
+        settings: page.settings && encodeSettings(page.settings),
+        resetAt: page.resetAt === null ? null : encodeTimestamp(page.resetAt),
+        nextSince: encodeTimestamp(page.nextSince),
+        serverTime: encodeTimestamp(getTime()),
     };
-}
-
-async function readPageRows(client: PoolClient, userId: string, since: number): Promise<PageRow[]> {
-    // Each body counts one more byte, for the comma that follows it.
-    const { rows } = await client.query<PageRow>(
-        `SELECT kind, body, received_at AS "receivedAt", has_next AS "hasNext"
-         FROM (
-             SELECT kind, body, received_at,
-                    sum(octet_length(body) + 1) OVER receipt_order AS running_bytes,
-                    lead(received_at) OVER receipt_order IS NOT NULL AS has_next
-             FROM entries
-             WHERE user_id = $1 AND received_at > $2
-             WINDOW receipt_order AS (ORDER BY received_at ROWS UNBOUNDED PRECEDING)
-             ORDER BY received_at
-             LIMIT $3
-         ) AS candidates
-         WHERE running_bytes <= $4
-         ORDER BY received_at`,
-        [userId, since, MAX_ENTRIES_PER_CALL, MAX_BATCH_BYTES],
-    );
-    return rows;
-}
-
-function parseBodies(rows: PageRow[], kind: EntryRow['kind']): unknown[] {
-    return rows.filter((row) => row.kind === kind).map((row) => JSON.parse(row.body));
 }

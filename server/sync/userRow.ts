@@ -14,18 +14,15 @@ export interface UserRow extends EntryTotals {
     lastReceivedAt: number;
 }
 
-const SELECT_USER = `
-    SELECT settings, reset_at AS "resetAt", last_received_at AS "lastReceivedAt",
-           checksum, entry_count AS "entryCount", byte_count AS "byteCount"
-    FROM users WHERE id = $1`;
-
-export function readUser(client: PoolClient, userId: string): Promise<UserRow> {
-    return queryUser(client, SELECT_USER, userId);
-}
-
 /** Holds the row until the transaction ends, so that one user's pushes commit in the order of their receipt times. */
-export function lockUser(client: PoolClient, userId: string): Promise<UserRow> {
-    return queryUser(client, `${SELECT_USER} FOR UPDATE`, userId);
+export async function lockUser(client: PoolClient, userId: string): Promise<UserRow> {
+    const result = await client.query<UserRow>(
+        `SELECT settings, reset_at AS "resetAt", last_received_at AS "lastReceivedAt",
+                checksum, entry_count AS "entryCount", byte_count AS "byteCount"
+         FROM users WHERE id = $1 FOR UPDATE`,
+        [userId],
+    );
+    return requireUserRow(result);
 }
 
 export async function updateUser(client: PoolClient, userId: string, user: UserRow): Promise<void> {
@@ -37,10 +34,9 @@ export async function updateUser(client: PoolClient, userId: string, user: UserR
     );
 }
 
-async function queryUser(client: PoolClient, sql: string, userId: string): Promise<UserRow> {
-    const { rows } = await client.query<UserRow>(sql, [userId]);
+/** The row is absent when another device deleted the account after this request was authenticated. */
+export function requireUserRow<Row>({ rows }: { rows: Row[] }): Row {
     if (rows.length === 0) {
-        // Another device deleted the account after this request was authenticated.
         throw createUnauthorizedError();
     }
     return rows[0];

@@ -116,6 +116,27 @@ test('a session uploads when it ends, and another device pulls it at launch', as
     await expect.poll(() => countSavedEntries(tablet)).toBe(2);
 });
 
+test('a signed-in reset reaches the other device', async ({
+    page: phone,
+    tablet,
+    launchWithServer,
+    syncServer,
+    email,
+}) => {
+    const countServerLogs = await createServerLogCounter(syncServer, email);
+    for (const device of [phone, tablet]) {
+        await launchWithServer(device, { reviewCount: 30 });
+        await signIn(device, syncServer.mailCatcher, email);
+    }
+    await phone.getByRole('button', { name: 'Reset progress' }).click();
+    await phone.getByLabel('Type RESET to confirm').fill('RESET');
+    await getButton(phone, 'Reset every device').click();
+    await expect(getButton(phone, 'Skip')).toBeVisible();
+    await expect.poll(countServerLogs).toBe(0);
+    await getButton(tablet, 'Sync now').click();
+    await expect.poll(() => countSavedEntries(tablet)).toBe(0);
+});
+
 test('before sync is turned on, the app requests only its own files', async ({ page, launchWithServer, baseURL }) => {
     const origins = recordRequestOrigins(page);
     await launchWithServer(page);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { createNativeSyncServices } from '../../platform/native/sync';
@@ -6,7 +6,7 @@ import { createTestClock } from '../support/testClock';
 import { createMemoryBackend } from '../sync/memoryBackend';
 import { createTestDevice } from '../sync/testDevice';
 import { TEST_EMAIL } from '../sync/wireFixtures';
-import { launchApp, pressButton, readSavedStore } from './support/launchApp';
+import { launchApp, readSavedStore } from './support/launchApp';
 
 const mockKeychain = new Map();
 
@@ -29,10 +29,10 @@ beforeEach(() => {
 async function launchAndSignIn() {
     await launchApp({ services: { sync } });
     await act(async () => router.navigate('/sign-in'));
-    fireEvent.changeText(await screen.findByLabelText('Email address'), TEST_EMAIL);
-    await pressButton('Send code');
-    fireEvent.changeText(await screen.findByLabelText('8-digit code'), backend.getLatestCode(TEST_EMAIL));
-    await pressButton('Sign in');
+    await fireEventAsync.changeText(await screen.findByLabelText('Email address'), TEST_EMAIL);
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Send code' }));
+    await fireEventAsync.changeText(await screen.findByLabelText('8-digit code'), backend.getLatestCode(TEST_EMAIL));
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Sign in' }));
     await screen.findByText('Up to date');
 }
 

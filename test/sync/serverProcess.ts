@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { startMailCatcher } from '../../dev/mailCatcher';
 import { createHttpSyncService } from '../../lib/sync/httpSyncService';
@@ -30,6 +30,12 @@ export async function startServerDependencies() {
             await database.drop();
         },
     };
+}
+
+/** Returns the path of the built server's entry file. */
+export function buildServer() {
+    execFileSync(process.execPath, ['--import', 'tsx', 'scripts/buildServer.ts']);
+    return 'dist/server/main.mjs';
 }
 
 /** Resolves when the server listens. Rejects with its output when it exits first. */
