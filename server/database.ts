@@ -8,8 +8,6 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 
-type IsolationLevel = 'READ COMMITTED' | 'REPEATABLE READ';
-
 export function createPool(databaseUrl: string, onConnectionError: (error: Error) => void): Pool {
     // Every bigint in the schema is a timestamp, a count or a 32-bit hash, so it fits a number.
     const typeParsers = new TypeOverrides();
@@ -46,11 +44,10 @@ export async function migrateDatabase(databaseUrl: string, log: (message: string
 export async function runTransaction<Result>(
     pool: Pool,
     task: (client: PoolClient) => Promise<Result>,
-    isolationLevel: IsolationLevel = 'READ COMMITTED',
 ): Promise<Result> {
     const client = await pool.connect();
     try {
-        await client.query(`BEGIN ISOLATION LEVEL ${isolationLevel}`);
+        await client.query('BEGIN ISOLATION LEVEL READ COMMITTED');
         const result = await task(client);
         await client.query('COMMIT');
         client.release();

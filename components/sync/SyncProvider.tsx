@@ -46,7 +46,7 @@ export function SyncProvider({ children }: SyncProviderProps): ReactElement {
 
 function createClientResource(store: UserStore, { service, tokenStore }: SyncServices): LazyResource<SyncClient> {
     return createLazyResource(async () => {
-        const { createSyncClient } = await import('../../lib/sync/syncClient');
+        const { createSyncClient } = await import('../../lib/zodModules');
         return createSyncClient({ store, service, tokenStore });
     });
 }

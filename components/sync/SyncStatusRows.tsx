@@ -34,7 +34,7 @@ export function SyncStatusRows(): ReactElement {
     const activity = useFocusedStore(client.activity.subscribe, client.activity.getState);
     const syncState = useRecord(SYNC_STATE_RECORD);
     const counts = useOutboxCounts();
-    const phase = getSyncPhase(activity, counts);
+    const phase = getSyncPhase(activity, syncState, counts);
     const { failure, progressRatio } = activity;
     const warnings = [...(failure ? [FAILURE_MESSAGES[failure]] : []), ...listSyncWarnings(syncState, counts)];
     return (

@@ -9,14 +9,18 @@ import type { SyncState } from './syncState';
 export type SyncPhase = 'running' | 'synced' | 'pending' | 'sign-in-required';
 
 /** `counts` is null until the journal is read, and "synced" is not claimed before then. */
-export function getSyncPhase({ isRunning, failure }: SyncActivity, counts: OutboxCounts | null): SyncPhase {
+export function getSyncPhase(
+    { isRunning, failure }: SyncActivity,
+    { lastSyncedAt }: SyncState,
+    counts: OutboxCounts | null,
+): SyncPhase {
     if (failure === 'unauthorized') {
         return 'sign-in-required';
     }
     if (isRunning || counts === null) {
         return 'running';
     }
-    return failure !== null || counts.pending > 0 ? 'pending' : 'synced';
+    return failure !== null || lastSyncedAt === null || counts.pending > 0 ? 'pending' : 'synced';
 }
 
 export function describeSyncDetail({ lastSyncedAt }: SyncState, counts: OutboxCounts | null): string {

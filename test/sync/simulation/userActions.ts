@@ -1,8 +1,9 @@
+import { restoreBackup } from '../../../lib/backup/restoreBackup';
 import { createEvent, setCardSuspended, undoReview } from '../../../lib/journal/actions';
-import { isReviewLog } from '../../../lib/journal/entries';
+import { isJournalEvent, isReviewLog } from '../../../lib/journal/entries';
 import { resetProgress } from '../../../lib/journal/reset';
 import { DEFAULT_SYNCED_SETTINGS, updateSettings } from '../../../lib/settings/settings';
-import { computeAddedAt, getSignedInAccount } from '../../../lib/sync/syncState';
+import { getSignedInAccount } from '../../../lib/sync/syncState';
 import { flushWrites, gradeCard } from '../../support/testStore';
 
 const CARD_IDS = ['card-a', 'card-b', 'card-c', 'card-d'];
@@ -19,7 +20,7 @@ export const USER_ACTIONS = [
     { weight: 3, run: editSetting },
     { weight: 1, run: changeTimeZone },
     { weight: 2, run: exportBackup },
-    { weight: 2, run: restoreBackup },
+    { weight: 2, run: restoreRandomBackup },
     { weight: 0.8, run: resetUnlessSignedOut },
 ];
 
@@ -41,7 +42,8 @@ function toggleSuspension(world, device) {
 }
 
 function finishExam(world, device) {
-    return appendEntries(world, device, [createEvent(device.store, 'simulated-exam', EXAM_RESULT)]);
+    const event = createEvent(device.store, 'simulated-exam', EXAM_RESULT);
+    return recordAdditions(world, device, () => device.store.runWrite((writer) => writer.appendEntries([event])));
 }
 
 async function editSetting(world, device) {
@@ -60,18 +62,17 @@ function changeTimeZone(world, device) {
 }
 
 async function exportBackup(world, device) {
-    world.backupFiles.push(await device.store.readEntries());
+    const entries = (await device.store.readEntries()).map(({ addedAt, syncStatus, ...entry }) => entry);
+    const [logs, events] = [entries.filter(isReviewLog), entries.filter(isJournalEvent)];
+    world.backupFiles.push({ logs, events, reports: [], settings: DEFAULT_SYNCED_SETTINGS });
 }
 
-async function restoreBackup(world, device) {
-    const heldIds = new Set(await device.readEntryIds());
-    const missingEntries = (world.pickItem(world.backupFiles) ?? []).filter((entry) => !heldIds.has(entry.id));
-    const syncFields = { addedAt: computeAddedAt(device.store), syncStatus: 'pending' };
-    await appendEntries(
-        world,
-        device,
-        missingEntries.map((entry) => ({ ...entry, ...syncFields })),
-    );
+async function restoreRandomBackup(world, device) {
+    const backup = world.pickItem(world.backupFiles);
+    if (backup) {
+        const options = { includeSettings: false, onProgress: () => {} };
+        await recordAdditions(world, device, () => restoreBackup(device.store, backup, options));
+    }
 }
 
 /** A member's reset while signed out discards unsent entries by design, so it is a step of its own. */
@@ -94,10 +95,6 @@ export async function resetDevice(world, device) {
             world.model.editSettings(device, DEFAULT_SYNCED_SETTINGS);
         }
     }
-}
-
-function appendEntries(world, device, entries) {
-    return recordAdditions(world, device, () => device.store.runWrite((writer) => writer.appendEntries(entries)));
 }
 
 /** Tells the model what `write` saved, also when a kill stopped it partway. */
