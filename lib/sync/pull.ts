@@ -6,7 +6,6 @@ import { pullResponseSchema, type ParsedPullResponse } from './protocol/syncMess
 import { eventSchema, logSchema } from './protocol/wireEntries';
 import { SyncError } from './syncError';
 import { throwIfCancelled, type SyncRun } from './syncRun';
-import { SYNC_STATE_RECORD } from './syncState';
 
 const DECODE_SLICE_LENGTH = 1000;
 const MAX_ROUND_TRIP_MS = 2 * REQUEST_TIMEOUT_MS;
@@ -16,12 +15,12 @@ export interface PulledPage extends Omit<ParsedPullResponse, 'logs' | 'events'> 
     clockOffsetMs: number;
 }
 
-/** Fetches and validates the page after the saved cursor. It saves nothing. */
-export async function fetchPage(run: SyncRun): Promise<PulledPage> {
+/** Fetches and validates the page after `cursor`. It saves nothing. */
+export async function fetchPage(run: SyncRun, cursor: string | null): Promise<PulledPage> {
     const { store, service, token, signal } = run;
     throwIfCancelled(run);
     const sentAt = store.clock.now();
-    const response = await service.pullLogs(token, store.getRecord(SYNC_STATE_RECORD).cursor, signal);
+    const response = await service.pullLogs(token, cursor, signal);
     const receivedAt = store.clock.now();
     if (Math.abs(receivedAt - sentAt) > MAX_ROUND_TRIP_MS) {
         // The app was suspended or its clock was set during the request, so the offset would be wrong.

@@ -31,31 +31,37 @@ export async function synchronizeStore(run: SyncRun): Promise<void> {
 
 /** Pulls, pushes and pulls again until nothing is left to send. Returns the last page. */
 async function exchangeChanges(run: SyncRun): Promise<PulledPage> {
-    const firstPage = await pullPage(run);
+    const firstPage = await fetchPage(run, run.store.getRecord(SYNC_STATE_RECORD).cursor);
+    await savePage(run, firstPage);
     const reportProgress = await createProgressReporter(run, firstPage);
-    let lastPage = firstPage.hasMore ? await pullAllPages(run, reportProgress) : firstPage;
+    let lastPage = firstPage.hasMore ? await pullPagesAfter(run, firstPage, reportProgress) : firstPage;
     for (let round = 0; round < MAX_PUSH_ROUNDS; round++) {
         const hasPushed = await pushChanges(run, lastPage, reportProgress);
         if (!hasPushed) {
             break;
         }
-        lastPage = await pullAllPages(run, reportProgress);
+        lastPage = await pullPagesAfter(run, lastPage, reportProgress);
     }
     return lastPage;
 }
 
-async function pullAllPages(run: SyncRun, reportProgress: ReportProgress): Promise<PulledPage> {
-    let page: PulledPage;
-    do {
-        page = await pullPage(run);
+/** Fetches each page while the one before it is saved. Returns the last page. */
+async function pullPagesAfter(
+    run: SyncRun,
+    savedPage: PulledPage,
+    reportProgress: ReportProgress,
+): Promise<PulledPage> {
+    async function saveAndReport(page: PulledPage): Promise<void> {
+        await savePage(run, page);
         reportProgress(page.entries.length);
-    } while (page.hasMore);
-    return page;
-}
+    }
 
-async function pullPage(run: SyncRun): Promise<PulledPage> {
-    const page = await fetchPage(run);
-    await savePage(run, page);
+    let page = await fetchPage(run, savedPage.nextSince);
+    while (page.hasMore) {
+        const [, nextPage] = await Promise.all([saveAndReport(page), fetchPage(run, page.nextSince)]);
+        page = nextPage;
+    }
+    await saveAndReport(page);
     return page;
 }
 

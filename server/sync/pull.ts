@@ -20,8 +20,7 @@ const SELECT_PAGE = `
         SELECT kind, body, received_at,
                sum(octet_length(body) + 1) OVER receipt_order AS running_bytes,
                lead(received_at) OVER receipt_order IS NOT NULL AS has_next
-        FROM entries
-        WHERE user_id = $1 AND received_at > $2
+        FROM read_entries_after($1, $2, $3 + 1)
         WINDOW receipt_order AS (ORDER BY received_at ROWS UNBOUNDED PRECEDING)
         ORDER BY received_at
         LIMIT $3

@@ -4,6 +4,7 @@ import { getSignedInAccount, SYNC_STATE_RECORD } from '../../../lib/sync/syncSta
 import { sumBy } from '../../../lib/util/math';
 import { createSeededRandom } from '../../../lib/util/random';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../lib/util/time';
+import { flushWrites } from '../../support/testStore';
 import { createMemoryBackend, throwUnreachable } from '../memoryBackend';
 import { createTestDevice } from '../testDevice';
 import { createReferenceModel } from './referenceModel';
@@ -88,6 +89,11 @@ export async function signInAndSync(device) {
 }
 
 async function runConcurrentActivity(world, device) {
+    // The previous page may still be saving, and the model must not take its entries for the user's.
+    await flushWrites(device.store);
+    if (device.wasKilled) {
+        return;
+    }
     updateMembership(world, device);
     const otherDevice = world.pickItem(world.devices);
     if (otherDevice !== device && world.model.isMember(otherDevice)) {
