@@ -5,6 +5,7 @@ import { useCatalog } from '../../hooks/useContent';
 import { getObjective } from '../../lib/content/lookups';
 import type { Card } from '../../lib/content/types';
 import { createRange } from '../../lib/util/collections';
+import { PrimerButton } from '../guides/PrimerButton';
 import { ExplainedChoices } from '../question/ExplainedChoices';
 import { QuestionPrompt } from '../question/QuestionPrompt';
 import { AfterFirstPaint } from '../ui/AfterFirstPaint';
@@ -42,6 +43,7 @@ export function CardDetails({ card }: CardDetailsProps): ReactElement {
             <ExplainedChoices question={card} optionOrder={[card.correctIndex, ...wrongIndexes]} />
             {card.source !== undefined && <Text variant="caption" tone="neutral">{`Source: ${card.source}`}</Text>}
             <AfterFirstPaint>
+                <PrimerButton objectiveId={card.objectiveId} label="Read the primer" variant="outlined" />
                 <CardProgress cardId={card.id} />
             </AfterFirstPaint>
         </Screen>

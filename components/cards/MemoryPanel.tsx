@@ -30,14 +30,17 @@ export function MemoryPanel({ cardState, isSuspended }: MemoryPanelProps): React
                     tone="accent"
                     value={formatPercent(getRetrievabilityAt(cardState, time.now))}
                 />
-                <Metric label="Reviews" value={formatNumber(cardState.reps)} />
-                <Metric label="Times forgotten" value={formatNumber(cardState.lapses)} />
+                <Metric label={cardState.reps === 1 ? 'Review' : 'Reviews'} value={formatNumber(cardState.reps)} />
+                <Metric
+                    label={cardState.lapses === 1 ? 'Time forgotten' : 'Times forgotten'}
+                    value={formatNumber(cardState.lapses)}
+                />
             </MetricRow>
             <Text tone="neutral">{describeRecall(cardState, time.now)}</Text>
             {hasFrequentLapses(cardState) && (
                 <Banner
                     tone="caution"
-                    message="This card keeps slipping. Its primer, in the card’s menu, may help more than another review."
+                    message="This card keeps slipping. Reading the primer may help more than another review."
                 />
             )}
             <Divider />
