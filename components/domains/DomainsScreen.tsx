@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { useServices } from '../../contexts/ServicesContext';
+import { usePreload } from '../../hooks/usePreload';
 import { useStudyData } from '../../hooks/useStudyData';
 import { countDueCardsById } from '../../lib/insights/dueCounts';
 import { isDomainUnlocked } from '../../lib/purchase/locks';
@@ -9,22 +11,23 @@ import { Screen } from '../ui/Screen';
 import { DomainGroup } from './DomainGroup';
 import { LockedDomainGroup } from './LockedDomainGroup';
 
-/** As many as fill the screen. */
-const INITIAL_DOMAIN_COUNT = 2;
-
 export function DomainsScreen(): ReactElement {
     const data = useStudyData();
+    // Objective Detail lists exercises above its cards, which would move if they arrived late.
+    usePreload(useServices().content.exercises);
     const dueCounts = countDueCardsById(data);
     const lockedDomains = data.catalog.domains.filter((domain) => !isDomainUnlocked(domain, data.isPro));
-    const unlockedGroups = data.catalog.domains
+    const [firstGroup, ...otherGroups] = data.catalog.domains
         .filter((domain) => isDomainUnlocked(domain, data.isPro))
         .map((domain) => <DomainGroup key={domain.id} domain={domain} data={data} dueCounts={dueCounts} />);
     return (
         <Screen>
             <PageTitle title="Domains" trailing={<ReferenceButton />} />
-            {unlockedGroups.slice(0, INITIAL_DOMAIN_COUNT)}
-            <AfterFirstPaint>{unlockedGroups.slice(INITIAL_DOMAIN_COUNT)}</AfterFirstPaint>
-            {lockedDomains.length > 0 && <LockedDomainGroup domains={lockedDomains} />}
+            {firstGroup}
+            <AfterFirstPaint>
+                {otherGroups}
+                {lockedDomains.length > 0 && <LockedDomainGroup domains={lockedDomains} />}
+            </AfterFirstPaint>
         </Screen>
     );
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useBank } from '../../hooks/useContent';
@@ -20,6 +20,8 @@ export function ObjectiveDetail({ objectiveId }: ObjectiveDetailProps): ReactEle
     const bank = useBank();
     const objective = getObjective(bank, objectiveId);
     const cards = useMemo(() => bank.cards.filter((card) => card.objectiveId === objectiveId), [bank, objectiveId]);
+    // The rows follow the first paint, so that the screen opens sooner.
+    const listedCards = useDeferredValue(cards, []);
     const listHeader = (
         <View style={layout.stack}>
             <ObjectivePanel objective={objective} />
@@ -31,7 +33,7 @@ export function ObjectiveDetail({ objectiveId }: ObjectiveDetailProps): ReactEle
     );
     return (
         <Screen scrolls={false} header={<TitleBar title={`${objective.id} ${objective.title}`} />}>
-            <CardList cards={cards} header={listHeader} />
+            <CardList cards={listedCards} header={listHeader} />
         </Screen>
     );
 }

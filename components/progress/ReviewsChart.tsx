@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { formatCount } from '../../lib/format/numbers';
 import { formatDayLabel } from '../../lib/format/studyDays';
 import type { DailyCount } from '../../lib/insights/recentActivity';
@@ -14,6 +14,8 @@ interface ReviewsChartProps {
 
 export const ReviewsChart = memo(function ReviewsChart({ reviewsPerDay, today }: ReviewsChartProps): ReactElement {
     const studiedDayCount = reviewsPerDay.filter(({ count }) => count > 0).length;
+    // Formatting thirty dates can wait, because the bars are drawn after the first paint.
+    const plottedDays = useDeferredValue(reviewsPerDay, []);
 
     function getAxisLabel(day: StudyDay): string | undefined {
         if (day === today) {
@@ -26,7 +28,7 @@ export const ReviewsChart = memo(function ReviewsChart({ reviewsPerDay, today }:
         <BarChartPanel
             title="Reviews per day"
             summary={`Studied on ${studiedDayCount} of the last ${reviewsPerDay.length} days`}
-            bars={reviewsPerDay.map(({ day, count }) => ({
+            bars={plottedDays.map(({ day, count }) => ({
                 label: formatDayLabel(day, 'weekdayAndDate'),
                 axisLabel: getAxisLabel(day),
                 value: count,
