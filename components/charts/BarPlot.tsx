@@ -78,7 +78,10 @@ export const BarPlot = memo(function BarPlot({
             barRadius={3}
             renderBar={renderBar}
             selectionAnimation={false}
-            interaction={{ onSelect: (event) => onSelect(event.dataIndex), onDeselect: () => onSelect(null) }}
+            interaction={{
+                onSelect: (event) => onSelect(event.dataIndex === selectedIndex ? null : event.dataIndex),
+                onDeselect: () => onSelect(null),
+            }}
         />
     );
 });
