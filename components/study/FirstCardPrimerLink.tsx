@@ -1,17 +1,31 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useCatalog } from '../../hooks/useContent';
 import { useProgress } from '../../hooks/useStudyData';
 import { isObjectiveStarted } from '../../lib/insights/mastery';
 import { PrimerButton } from '../guides/PrimerButton';
+import { Divider } from '../ui/Divider';
 
 interface FirstCardPrimerLinkProps {
     objectiveId: string;
 }
 
-/** Offers the primer below an objective's first card. It leaves out the title, which can give the answer away. */
+/** Offers the primer on an objective's first card. It leaves out the title, which can give the answer away. */
 export function FirstCardPrimerLink({ objectiveId }: FirstCardPrimerLinkProps): ReactElement | null {
     if (isObjectiveStarted(useCatalog(), useProgress(), objectiveId)) {
         return null;
     }
-    return <PrimerButton objectiveId={objectiveId} variant="text" label="New topic? Read the primer" />;
+    return (
+        <>
+            <Divider />
+            <View style={styles.link}>
+                <PrimerButton objectiveId={objectiveId} variant="text" label="New topic? Read the primer" />
+            </View>
+        </>
+    );
 }
+
+const styles = StyleSheet.create({
+    link: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+});

@@ -84,10 +84,15 @@ export function StudySessionView({ scope }: StudySessionViewProps): ReactElement
     );
     return (
         <Screen scrolls={false} header={header} footer={footer}>
-            <SwipeableCard key={cardKey} isRevealed={isRevealed} onReveal={session.revealAnswer} onGrade={gradeCard}>
+            <SwipeableCard
+                key={cardKey}
+                isRevealed={isRevealed}
+                onReveal={session.revealAnswer}
+                onGrade={gradeCard}
+                footer={<FirstCardPrimerLink objectiveId={card.objectiveId} />}
+            >
                 <Flashcard card={card} isRevealed={isRevealed} />
             </SwipeableCard>
-            <FirstCardPrimerLink objectiveId={card.objectiveId} />
             {shortcuts}
         </Screen>
     );

@@ -16,11 +16,13 @@ interface SwipeableCardProps {
     isRevealed: boolean;
     onReveal(): void;
     onGrade(grade: Grade): void;
+    /** Scrolls with the card, but lies outside its gestures. */
+    footer: ReactNode;
     children: ReactNode;
 }
 
 /** The card's surface. A tap or a swipe up reveals; then a swipe left grades Again and a swipe right Good. */
-export function SwipeableCard({ isRevealed, onReveal, onGrade, children }: SwipeableCardProps): ReactElement {
+export function SwipeableCard({ isRevealed, onReveal, onGrade, footer, children }: SwipeableCardProps): ReactElement {
     const { surface, hairline, foreground } = usePalette();
     const [viewportHeight, setViewportHeight] = useState(0);
     const [contentHeight, setContentHeight] = useState(0);
@@ -75,6 +77,7 @@ export function SwipeableCard({ isRevealed, onReveal, onGrade, children }: Swipe
                             {children}
                         </View>
                     </GestureDetector>
+                    {footer}
                 </ScrollView>
             </Animated.View>
         </GestureHandlerRootView>
