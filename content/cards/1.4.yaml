@@ -1050,7 +1050,8 @@
   exhibit: |
     Mon 06:00  Gateway fetches CRL (next: Tue 06:00)
     Mon 10:15  CA revokes serial 4F:2A:91
-    Mon 14:40  Gateway checks CRL for 4F:2A:91: absent
+    Mon 14:40  Gateway checks CRL for 4F:2A:91:
+               absent
     Mon 14:40  Gateway accepts serial 4F:2A:91
   answer: Its cached list predated the revocation
   explanation: A CRL is a snapshot, so a revocation goes unseen until the client fetches a newer one. More frequent updates or OCSP queries narrow that gap.

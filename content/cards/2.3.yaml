@@ -24,7 +24,8 @@
     14:02:11 upd.exe wrote to memory of explorer.exe
     14:02:11 upd.exe started thread in explorer.exe
     14:02:12 explorer.exe loaded C:\Temp\hlp.dll
-    14:02:13 explorer.exe connected to 203.0.113.40:443
+    14:02:13 explorer.exe connected to
+             203.0.113.40:443
   answer: DLL injection
   explanation: One process wrote into another and made it load a library, a common form of memory injection. The outbound connection now seems to come from a trusted Windows program.
   wrong:
@@ -887,7 +888,7 @@
   exhibit: |
     HTTP/1.1 500 Internal Server Error
     Traceback (most recent call last):
-      File "/srv/shop/orders.py", line 88, in get_order
+      File "/srv/orders.py", line 88, in get_order
     KeyError: 'order_id'
     DB_HOST = db01.example.com
     DB_USER = shop_rw

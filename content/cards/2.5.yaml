@@ -115,7 +115,8 @@
   core: true
   prompt: This ACL filters traffic leaving a camera subnet. A camera at 192.0.2.70 sends a DNS query to 198.51.100.53 on UDP 53. Which entry decides what happens to it?
   exhibit: |
-    10 permit tcp 192.0.2.0/24 198.51.100.53/32 eq 53
+    10 permit tcp 192.0.2.0/24 198.51.100.53/32
+                               eq 53
     20 deny   ip  192.0.2.0/24 198.51.100.0/24
     30 permit udp 192.0.2.0/24 any eq 53
     40 deny   ip  any          any

@@ -51,10 +51,10 @@
   core: true
   prompt: A company runs its own web application on a PaaS offering. An audit of the whole stack lists these findings. Which one must the company fix itself?
   exhibit: |
-    1  Language runtime lacks a security update
-    2  Logging library bundled in the app is outdated
-    3  Host OS kernel has a known flaw
-    4  Retired disks leave the site unwiped
+    1 Language runtime lacks a security update
+    2 Logging library bundled in the app is outdated
+    3 Host OS kernel has a known flaw
+    4 Retired disks leave the site unwiped
   answer: The outdated logging library
   explanation: Under PaaS the provider looks after everything from the building up to the runtime. Whatever the customer deploys on top, third-party packages included, stays the customer's to patch.
   wrong:

@@ -247,11 +247,11 @@
   core: true
   prompt: A leak of a draft price list could lose a company several deals, though it would not endanger the business. The sales team and two resellers under NDA need the list. Which label does the company's scheme give it?
   exhibit: |
-    Label         If disclosed   Who may see it
-    Public        no harm        anyone
-    Internal      minor harm     all employees
-    Confidential  real harm      teams, bound partners
-    Restricted    grave harm     named individuals
+    Label        If disclosed  Who may see it
+    Public       no harm       anyone
+    Internal     minor harm    all employees
+    Confidential real harm     teams, bound partners
+    Restricted   grave harm    named individuals
   answer: Confidential
   explanation: Confidential data is shared with those who have a business need, including outsiders who have signed an NDA. Label names vary between organizations, so always apply the scheme's own definitions.
   wrong:

@@ -722,7 +722,8 @@
   exhibit: |
     May 03  image taken
     May 10  image taken
-    May 13  attacker first gets in, installs backdoor
+    May 13  attacker first gets in,
+            installs backdoor
     May 17  image taken
     May 22  ransomware encrypts the server
     May 24  image taken

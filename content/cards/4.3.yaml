@@ -379,11 +379,11 @@
   core: true
   prompt: The team can patch one system tonight. Based on risk, which one should it be?
   exhibit: |
-    System        CVSS  Reachable from  Exploit
-    Lab server    9.8   air-gapped lab  none known
-    VPN gateway   8.1   internet        in active use
-    HR database   8.8   internal only   none known
-    Public blog   4.3   internet        none known
+    System       CVSS  Reachable from  Exploit
+    Lab server   9.8   air-gapped lab  none known
+    VPN gateway  8.1   internet        in active use
+    HR database  8.8   internal only   none known
+    Public blog  4.3   internet        none known
   answer: VPN gateway
   explanation: Priority combines severity with exposure, active exploitation and the asset's value. A high-severity flaw that attackers are using and can reach outranks a critical one that they cannot reach.
   wrong:

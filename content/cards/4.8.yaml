@@ -111,9 +111,12 @@
   prompt: One responder is on duty, and these four confirmed incidents are waiting. Which should be handled first?
   exhibit: |
     08:05  Ransomware on one PC, isolated by EDR
-    08:20  CEO's encrypted, powered-off laptop stolen
-    08:40  Customer database uploading to unknown host
-    08:45  DDoS on the store, absorbed by the provider
+    08:20  CEO's encrypted, powered-off laptop
+           stolen
+    08:40  Customer database uploading to
+           unknown host
+    08:45  DDoS on the store, absorbed by
+           the provider
   answer: The database upload
   explanation: Incidents are ranked by harm to operations and information, and by whether quick action can still limit it. Order of arrival is not a criterion.
   wrong:

@@ -97,15 +97,21 @@ items:
     type: select
     prompt: The account build-bot normally uploads releases from the build server at 192.0.2.15 and does nothing else. You are reviewing this complete extract of the cloud audit log. Which conclusions does it support? Choose three.
     exhibit: |
-      TIME  ACCOUNT   SOURCE       ACTION              RESULT
-      01:00 build-bot 192.0.2.15   Upload releases/v8  ok
-      02:11 build-bot 203.0.113.77 ListBuckets         ok
-      02:12 build-bot 203.0.113.77 Read hr/pay.csv     denied
-      02:14 build-bot 203.0.113.77 CreateUser sync2    ok
-      02:15 build-bot 203.0.113.77 GrantAdmin sync2    ok
-      02:18 sync2     203.0.113.77 Read hr/pay.csv     ok
-      02:20 sync2     203.0.113.77 StopAuditLog        denied
-      03:00 build-bot 192.0.2.15   Upload releases/v9  ok
+      TIME  ACCOUNT   SOURCE       ACTION       RESULT
+      01:00 build-bot 192.0.2.15   Upload       ok
+                                    releases/v8
+      02:11 build-bot 203.0.113.77 ListBuckets  ok
+      02:12 build-bot 203.0.113.77 Read         denied
+                                    hr/pay.csv
+      02:14 build-bot 203.0.113.77 CreateUser   ok
+                                    sync2
+      02:15 build-bot 203.0.113.77 GrantAdmin   ok
+                                    sync2
+      02:18 sync2     203.0.113.77 Read         ok
+                                    hr/pay.csv
+      02:20 sync2     203.0.113.77 StopAuditLog denied
+      03:00 build-bot 192.0.2.15   Upload       ok
+                                    releases/v9
     options:
       - text: The build account has more rights than its job needs
         correct: true
@@ -637,10 +643,10 @@ items:
     type: choice
     prompt: A company enforces the application allow list shown. Users have no administrator rights, yet one of them ran a malicious program that he had just downloaded. Which change best closes the gap while keeping the meeting app working?
     exhibit: |
-      ALLOW  path  C:\Program Files\*
-      ALLOW  signer  OS vendor
-      ALLOW  path  C:\Users\*\AppData\*   # meeting app
-      DENY   everything else
+      ALLOW path   C:\Program Files\*
+      ALLOW signer OS vendor
+      ALLOW path   C:\Users\*\AppData\*  # meeting app
+      DENY  everything else
     answer: Allow the meeting app by signer, not by path
     explanation: A path rule trusts anything placed in the folder, so it is unsafe wherever users can write. Identifying software by its signature or hash ties the permission to the program itself.
     wrong:
@@ -920,10 +926,11 @@ items:
     type: choice
     prompt: Handheld scanners keep dropping off the Wi-Fi in aisle 9 of a warehouse, and the manager suspects an attack. A site survey taken during the failures gives these readings. What is the best action?
     exhibit: |
-      Place    Signal   Noise    Channel use  Deauth frames
-      Dock     -52 dBm  -94 dBm  12%          0
-      Aisle 2  -61 dBm  -95 dBm   9%          0
-      Aisle 9  -86 dBm  -95 dBm   8%          0
+      Place    Signal   Noise    Channel  Deauth
+                                 use      frames
+      Dock     -52 dBm  -94 dBm  12%      0
+      Aisle 2  -61 dBm  -95 dBm   9%      0
+      Aisle 9  -86 dBm  -95 dBm   8%      0
     answer: Install another access point
     explanation: The further a dBm reading is below zero, the weaker the signal, and -86 is too faint for a reliable link. With normal noise, a quiet channel and no forged frames, the survey shows a coverage gap and not an attack.
     wrong:
@@ -1022,11 +1029,11 @@ items:
     type: choice
     prompt: An unattended server that holds customer records faces the internet and is alone on its subnet. Nobody signs in to it, browses from it or opens files on it. A scan confirms four findings with the CVSS metrics shown. Which should be fixed first?
     exhibit: |
-      Finding  Score  Vector    Privileges  Interaction
-      1        8.8    Adjacent  None        None
-      2        8.8    Network   None        Required
-      3        7.5    Network   None        None
-      4        7.8    Local     Low         None
+      Finding Score Vector    Privileges  Interaction
+      1       8.8   Adjacent  None        None
+      2       8.8   Network   None        Required
+      3       7.5   Network   None        None
+      4       7.8   Local     Low         None
     answer: Finding 3
     explanation: A base score rates a flaw in the abstract, and its metrics say what an attacker would need. On this server, the lowest-scoring flaw is the only one that a stranger on the internet can exploit unaided.
     wrong:

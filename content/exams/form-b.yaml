@@ -49,13 +49,15 @@ items:
     prompt: An engineering firm needs the three connections described. Choose the technology and the setting that meet each one's requirements.
     exhibit: |
       FACTORY    Join its whole LAN to the head office
-                 LAN, gateway to gateway. Hide the hosts'
-                 addresses and data from the internet.
+                 LAN, gateway to gateway. Hide the
+                 hosts' addresses and data from the
+                 internet.
       TRAVELERS  Connect from networks that pass only
                  TCP 443. The head office must filter
                  all of their web browsing.
       DESK JACKS Admit only company PCs, each proving
-                 itself with a certificate. No passwords.
+                 itself with a certificate.
+                 No passwords.
     columns: [Technology, Setting]
     rows:
       - label: Factory
@@ -378,7 +380,9 @@ items:
       Name: voicemail.svg    Type: image/svg+xml
 
       <svg width="1" height="1">
-        <script>location = atob("aHR0cHM6Ly9...")</script>
+        <script>
+          location = atob("aHR0cHM6Ly9...")
+        </script>
       </svg>
     answer: Treat vector images as active content
     explanation: An SVG image is an XML document and may legitimately contain scripts, which run when the file is opened directly in a browser. A gateway should block or sanitize it as it would an attached web page.
@@ -396,9 +400,9 @@ items:
     type: choice
     prompt: A contractor installs 40 advertising screens with current firmware. He sets a unique password on each one's web console, which is the only interface that he ever uses. A day later, all of them show a stranger's video, and each has a log like this one. What was the most likely way in?
     exhibit: |
-      02:14:03 203.0.113.9 tcp/443 user=admin   failed
-      02:14:09 203.0.113.9 tcp/23  user=support accepted
-      02:14:31 playlist replaced
+      02:14 203.0.113.9 tcp/443 user=admin   failed
+      02:14 203.0.113.9 tcp/23  user=support accepted
+      02:14 playlist replaced
     answer: Default credentials on an open service port
     explanation: Devices often ship with more than one way in. A first-try success on all 40 screens, over a Telnet service that nobody configured, points to a factory account that the console's password change did not touch.
     wrong:
@@ -504,10 +508,10 @@ items:
     type: choice
     prompt: Visitors and staff in a company's lobby report being asked to type their network password into a web page. The company owns two access points, whose addresses end in 10 and 11, and its switches show no unknown devices. Given this scan, which attack is most likely?
     exhibit: |
-      SSID       ADDRESS ENDS  SECURITY         SIGNAL
-      Corp-WiFi  :4c:10        WPA3-Enterprise  -61 dBm
-      Corp-WiFi  :4c:11        WPA3-Enterprise  -70 dBm
-      Corp-WiFi  :e7:93        Open             -34 dBm
+      SSID      ADDRESS ENDS  SECURITY         SIGNAL
+      Corp-WiFi :4c:10        WPA3-Enterprise  -61 dBm
+      Corp-WiFi :4c:11        WPA3-Enterprise  -70 dBm
+      Corp-WiFi :e7:93        Open             -34 dBm
     answer: Evil twin
     explanation: A third radio is using the company's network name, with no security and the strongest signal. An evil twin needs no link to the company's LAN, only victims who join it.
     wrong:
@@ -525,7 +529,7 @@ items:
     prompt: While signed in to a router's administration page, a technician reads a forum in another tab. The router's DNS setting changes at that moment, through a request from her own browser. The forum page contains the markup shown. Which attack is this?
     exhibit: |
       <img width="0" height="0"
-       src="https://router.example/set?dns=203.0.113.53">
+       src="https://router.example/set?dns=192.0.2.5">
     answer: Cross-site request forgery
     explanation: The browser fetched the supposed image and attached her router session to the request, so the router obeyed. An unpredictable token, required with every change, would have exposed the request as forged.
     wrong:
@@ -680,10 +684,11 @@ items:
     type: choice
     prompt: A retailer has divided its application into the microservices shown. An attacker then uses SQL injection in the review service to read the payment service's card table. Which change would best have limited the damage?
     exhibit: |
-      Service   Container  Database link  Database login
-      catalog   non-root   TLS            shop_app
-      reviews   non-root   TLS            shop_app
-      payments  non-root   TLS            shop_app
+      Service   Container  Database  Database
+                           link      login
+      catalog   non-root   TLS       shop_app
+      reviews   non-root   TLS       shop_app
+      payments  non-root   TLS       shop_app
     answer: Separate database credentials for each service
     explanation: Microservices contain a breach only when their access is divided along with their code. These three share one database login, so a flaw in any of them reaches the data of all.
     wrong:
@@ -983,9 +988,9 @@ items:
     type: choice
     prompt: A SIEM rule should alert when one address fails to sign in to three different systems within a minute. It stayed silent for these events, although all three were received on time. What most likely needs attention?
     exhibit: |
-      10:15:02Z vpn   src_ip=203.0.113.9  result=fail
-      10:15:19Z mail  client=203.0.113.9  status=DENIED
-      10:15:41Z wiki  remote=203.0.113.9  code=401
+      10:15:02Z vpn  src_ip=203.0.113.9 result=fail
+      10:15:19Z mail client=203.0.113.9 status=DENIED
+      10:15:41Z wiki remote=203.0.113.9 code=401
     answer: Log normalization
     explanation: Each source has its own name for the address and its own way of saying that a sign-in failed. A SIEM can correlate events only after parsing them into common fields and values.
     wrong:
@@ -1150,7 +1155,8 @@ items:
       Look up alert IPs    1,200      4        fixed
       Build audit report   1          600      fixed
       Rotate VPN keys      4          90       fixed
-      Negotiate contracts  30         180      vary by case
+      Negotiate contracts  30         180      vary by
+                                               case
     answer: Looking up alert addresses
     explanation: The best candidates for automation are frequent and follow fixed rules. The lookups are brief, yet they consume 80 hours a month.
     wrong:
@@ -1376,9 +1382,11 @@ items:
     prompt: An MSSP received a critical alert at 23:10 on a Tuesday, confirmed it at 23:20 and called the customer at 08:10 on Wednesday. It says correctly that it met the SLA shown. Which term should the customer renegotiate first?
     exhibit: |
       Triage        within 15 minutes of an alert
-      Notification  within 30 service minutes of triage
+      Notification  within 30 service minutes
+                    of triage
       Service time  weekdays, 08:00-18:00
-      Credit        5% of the monthly fee per missed target
+      Credit        5% of the monthly fee
+                    per missed target
     answer: The service time
     explanation: An SLA target means little without the rule for when its clock runs. Only ten service minutes passed in those nine hours, so the customer needs critical alerts to be covered around the clock.
     wrong:
@@ -1408,12 +1416,15 @@ items:
     type: choice
     prompt: Two analysts are responsible for 600 vendors and have time for one more in-depth security assessment this quarter. None of the four vendors shown has been assessed before. Which should they choose?
     exhibit: |
-      Vendor        Yearly fees  Relationship
-      Ad agency     $2,400,000   receives released artwork
-      Tape vault      $310,000   holds encrypted third
-                                 copies of data; no keys
-      Market data     $150,000   staff read its website
-      HVAC service     $30,000   site-to-site VPN to the LAN
+      Vendor       Yearly fees  Relationship
+      Ad agency     $2,400,000  receives released
+                                artwork
+      Tape vault      $310,000  holds encrypted third
+                                copies of data;
+                                no keys
+      Market data     $150,000  staff read its website
+      HVAC service     $30,000  site-to-site VPN
+                                to the LAN
     answer: The HVAC service
     explanation: The depth of a vendor assessment should follow the access that the vendor has and the harm that it could do, and not the size of its invoices. A standing network connection makes the vendor's breach the customer's own.
     wrong:

@@ -60,11 +60,13 @@ items:
     prompt: Three systems at a ticket agency were attacked on the same day. From the evidence, identify each attack and the control that best counters it.
     exhibit: |
       SIGN-IN PAGE
-        user=admin'--  password=(empty)  result=success
+        user=admin'-- password=(empty) result=success
 
       PAYMENT API
-        14:02 refund 77 $60 sig=9be1 from 192.0.2.8    ok
-        14:09 refund 77 $60 sig=9be1 from 203.0.113.4  ok
+        14:02 refund 77 $60 sig=9be1
+              from 192.0.2.8    ok
+        14:09 refund 77 $60 sig=9be1
+              from 203.0.113.4  ok
 
       VOICEMAIL
         box 210  PIN 0000 fail, 0001 fail, 0002 fail
@@ -102,14 +104,14 @@ items:
     type: select
     prompt: A company's standard says that every wall jack in use must require 802.1X and must stay closed if the RADIUS server is unreachable, and that unused jacks must be shut down. Jacks on the guest VLAN are exempt from authentication. Which ports violate the standard? Choose three.
     exhibit: |
-      PORT  JACK        STATE  VLAN   802.1X  RADIUS DOWN
-      1     reception   up     staff  on      deny
-      2     lobby       up     guest  off     -
-      3     boardroom   up     staff  off     -
-      4     (unused)    shut   staff  off     -
-      5     finance     up     staff  on      allow
-      6     (unused)    up     staff  on      deny
-      7     warehouse   up     staff  on      deny
+      PORT JACK       STATE VLAN   802.1X  RADIUS DOWN
+      1    reception  up    staff  on      deny
+      2    lobby      up    guest  off     -
+      3    boardroom  up    staff  off     -
+      4    (unused)   shut  staff  off     -
+      5    finance    up    staff  on      allow
+      6    (unused)   up    staff  on      deny
+      7    warehouse  up    staff  on      deny
     options:
       - text: Port 3
         correct: true
@@ -192,9 +194,11 @@ items:
     prompt: A machine shop wants to bid for defense work and is carrying out a gap analysis against the contract's requirements. Which area should be recorded as a gap?
     exhibit: |
       Area           Required        In place
-      File transfer  encrypted       SFTP with passwords
+      File transfer  encrypted       SFTP with
+                                     passwords
       Remote access  MFA             password and PIN
-      Laptop data    encrypted       SED, unlocked by PIN
+      Laptop data    encrypted       SED, unlocked
+                                     by PIN
       Office Wi-Fi   per-user login  WPA2-Enterprise
     answer: Remote access
     explanation: A gap analysis compares the current state with a target, one requirement at a time. A password and a PIN are both something you know, so together they are still a single factor.
@@ -242,11 +246,11 @@ items:
     type: choice
     prompt: A change board is so busy that requests wait three weeks for a hearing. It decides to treat one kind of work as a standard change. Given last year's record, which is the best candidate?
     exhibit: |
-      Work                 Count  Steps     Failed  Backout
-      Firewall rule edits    400  vary      9       tested
-      Certificate renewals   140  the same  1       tested
-      Old data purges        160  the same  0       none
-      Zero-day patches         6  vary      0       tested
+      Work                 Count Steps Failed Backout
+      Firewall rule edits    400 vary  9      tested
+      Certificate renewals   140 same  1      tested
+      Old data purges        160 same  0      none
+      Zero-day patches         6 vary  0      tested
     answer: Certificate renewals
     explanation: A standard change is approved once, in advance, so it must be low in risk, reversible and done by the same procedure every time. Each instance is still recorded, and the board's time goes to changes that need judgment.
     wrong:
@@ -912,7 +916,8 @@ items:
       test-1  synthetic customer records, in plaintext
       test-2  random card tokens, with no vault access
       test-3  production customer records, in Base64
-      test-4  production installers, signed and released
+      test-4  production installers,
+              signed and released
     answer: test-3
     explanation: An asset's classification follows the most sensitive data on it and determines which controls apply. Base64 is an encoding that anyone can reverse, so that server holds real customer data with no protection.
     wrong:
@@ -944,12 +949,12 @@ items:
     type: choice
     prompt: A team reports that it has patched one critical flaw on four servers and changed nothing else. An analyst compares the finding counts from credentialed scans before and after the work. For which server does the rescan fail to validate the fix?
     exhibit: |2
-               Critical       Medium         Informational
-      Host     before after   before after   before after
-      app01    1      0       4      4       41     41
-      app02    1      0       6      3       39     38
-      app03    1      0       5      0       40     0
-      app04    1      0       2      5       42     44
+             Critical      Medium        Informational
+      Host   before after  before after  before after
+      app01  1      0      4      4      41     41
+      app02  1      0      6      3      39     38
+      app03  1      0      5      0      40     0
+      app04  1      0      2      5      42     44
     answer: app03
     explanation: A rescan validates a fix only where the scanner really examined the host. Any live server yields informational findings, such as its open ports, so a result of none at all means that the host was off or unreachable.
     wrong:
@@ -1213,12 +1218,12 @@ items:
     type: choice
     prompt: Threat intelligence identifies 203.0.113.66 as a server that collects stolen files. An analyst filters the day's firewall log for that address. Which internal host has most likely lost data?
     exhibit: |
-      SOURCE        DESTINATION   PORT  ACTION  SENT   RCVD
-      192.0.2.11    203.0.113.66  21    deny    0      0
-      192.0.2.11    203.0.113.66  22    deny    0      0
-      192.0.2.24    203.0.113.66  443   allow   3 KB   95 KB
-      192.0.2.37    203.0.113.66  443   allow   2 GB   9 MB
-      203.0.113.66  192.0.2.50    3389  deny    0      0
+      SOURCE       DESTINATION  PORT ACTION SENT  RCVD
+      192.0.2.11   203.0.113.66 21   deny      0     0
+      192.0.2.11   203.0.113.66 22   deny      0     0
+      192.0.2.24   203.0.113.66 443  allow  3 KB 95 KB
+      192.0.2.37   203.0.113.66 443  allow  2 GB  9 MB
+      203.0.113.66 192.0.2.50   3389 deny      0     0
     answer: 192.0.2.37
     explanation: Read the direction, the action and the byte counts together. Exfiltration appears as an allowed outbound connection that sends much more than it receives.
     wrong:
@@ -1235,8 +1240,10 @@ items:
     prompt: An analyst is building the timeline of an account takeover from four systems, each with an accurate clock. She wants to begin with the earliest event. Which one is it?
     exhibit: |
       2026-03-03T18:55-08:00  proxy  large upload
-      2026-03-03T21:40-05:00  mail   forwarding rule added
-      2026-03-04T02:25Z       vpn    sign-in from new device
+      2026-03-03T21:40-05:00  mail   forwarding rule
+                                     added
+      2026-03-04T02:25Z       vpn    sign-in from
+                                     new device
       2026-03-04T03:10+01:00  idp    password reset
     answer: The password reset
     explanation: Events from different sources can be ordered only after their timestamps are put in one zone. Subtracting each offset gives UTC, in which the reset took place at 02:10 on March 4, ahead of the other three.
@@ -1254,7 +1261,8 @@ items:
     type: choice
     prompt: An auditor checks a team's servers against the company documents quoted here. The servers use AES-128, and their keys are rotated once a year. What should the auditor report as noncompliant?
     exhibit: |
-      POLICY     Customer data must be encrypted at rest.
+      POLICY     Customer data must be encrypted
+                 at rest.
       STANDARD   Encryption at rest uses AES-256.
       GUIDELINE  Rotate keys every six months.
     answer: The key length only

@@ -33,12 +33,12 @@ items:
     type: table
     prompt: It is May 12, 2026. Company browsers trust only Corp CA and always check its current CRL. Using the certificate that each internal site presents, predict the result of visiting it.
     exhibit: |
-      SITE  NAME IN CERT      ISSUER   EXPIRES     SERIAL
-      hr    hr.example.com    Corp CA  2026-11-30  4A1F
-      wiki  *.example.com     Corp CA  2026-06-02  51C2
-      pay   bill.example.com  Corp CA  2027-01-08  5D07
-      mail  mail.example.com  Corp CA  2026-04-30  3B90
-      lab   lab.example.com   Test CA  2027-03-15  0C11
+      SITE NAME IN CERT     ISSUER  EXPIRES    SERIAL
+      hr   hr.example.com   Corp CA 2026-11-30 4A1F
+      wiki *.example.com    Corp CA 2026-06-02 51C2
+      pay  bill.example.com Corp CA 2027-01-08 5D07
+      mail mail.example.com Corp CA 2026-04-30 3B90
+      lab  lab.example.com  Test CA 2027-03-15 0C11
 
       Serials on the Corp CA CRL: 2E44, 4A1F, 5D70
     columns: [Result]
@@ -136,9 +136,9 @@ items:
     type: choice
     prompt: A honeyfile on a finance share raises an alert every night, and analysts have begun to ignore it. They have confirmed that the entries shown come from the approved backup job. What is the best action?
     exhibit: |
-      Mon 02:00 read bonus-plan.xlsx svc-backup 192.0.2.30
-      Tue 02:00 read bonus-plan.xlsx svc-backup 192.0.2.30
-      Wed 02:00 read bonus-plan.xlsx svc-backup 192.0.2.30
+      Mon 02:00 read bonus.xlsx svc-backup 192.0.2.30
+      Tue 02:00 read bonus.xlsx svc-backup 192.0.2.30
+      Wed 02:00 read bonus.xlsx svc-backup 192.0.2.30
     answer: Suppress alerts for that account, host and hour together
     explanation: A decoy is valuable because any alert from it deserves attention. Filtering out the one known, harmless pattern as narrowly as possible restores that quality, and misuse of the backup account from another host or at another time is still reported.
     wrong:
@@ -315,7 +315,8 @@ items:
     type: choice
     prompt: A contractor's client certificate was revoked last week, yet it has just been used to enter an administration portal. The portal's owner says that keeping revoked users out matters more than uptime. Given this log, what is the best change?
     exhibit: |
-      10:14:02 client cert serial 7C21: chain ok, dates ok
+      10:14:02 client cert serial 7C21:
+               chain ok, dates ok
       10:14:02 OCSP query sent to ocsp.example.com
       10:14:07 OCSP query timed out
       10:14:07 session allowed

@@ -103,7 +103,8 @@
     Window:    Saturday 01:00-04:00
     Work:      starts 01:00; with checks, 2 h 15 min
     Backout:   restore snapshot; rehearsed, 90 min
-    Tests:     passed on a staging copy of production
+    Tests:     passed on a staging copy
+               of production
     Used by:   invoicing, customer portal, reporting
     Consulted: invoicing team, reporting team
     Documents: diagram and runbook edits are ready

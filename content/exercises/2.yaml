@@ -161,9 +161,11 @@
     09:11 PC-22 upd.exe quarantined before execution
     09:12 PC-31 upd.exe written over SMB by PC-14
     09:13 PC-31 antivirus service stopped by upd.exe
-    09:18 PC-40 firewall dropped SMB exploit from PC-31
+    09:18 PC-40 firewall dropped SMB exploit
+                from PC-31
     09:20 PC-57 upd.exe written over SMB by PC-31
-    09:21 PC-57 upd.exe connected to 203.0.113.66:443
+    09:21 PC-57 upd.exe connected to
+                203.0.113.66:443
     09:30 PC-09 scheduled scan finished, 0 threats
   categories: [Origin of the outbreak, Infected by another host, Attacked but not infected, No sign of attack]
   entries:
@@ -232,11 +234,11 @@
   type: select
   prompt: Customers cannot reach the web server at 192.0.2.10. The edge router reports the traffic shown. Which statements about this attack are correct? Choose three.
   exhibit: |
-    PROTO SOURCE            DESTINATION       MESSAGE
-    UDP   198.51.100.7:53   192.0.2.10:40112  3,912 bytes
-    UDP   198.51.100.94:53  192.0.2.10:51877  3,912 bytes
-    UDP   203.0.113.18:53   192.0.2.10:33490  3,912 bytes
-    UDP   203.0.113.201:53  192.0.2.10:60215  3,912 bytes
+    PROTO SOURCE           DESTINATION      MESSAGE
+    UDP   198.51.100.7:53  192.0.2.10:40112 3,912 B
+    UDP   198.51.100.94:53 192.0.2.10:51877 3,912 B
+    UDP   203.0.113.18:53  192.0.2.10:33490 3,912 B
+    UDP   203.0.113.201:53 192.0.2.10:60215 3,912 B
     (similar flows from 9,400 more open resolvers)
 
     Queries sent by 192.0.2.10 to these hosts: 0

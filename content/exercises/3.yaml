@@ -86,7 +86,8 @@
   exhibit: |
     HEADQUARTERS
       Public address  203.0.113.1
-      LAN             192.0.2.0/24 (gateway 192.0.2.1)
+      LAN             192.0.2.0/24
+                      (gateway 192.0.2.1)
       Ciphers         3DES, AES-128, AES-256
       DH groups       2, 5, 14
     BRANCH
@@ -293,16 +294,18 @@
   type: select
   prompt: An ordering site must keep serving its peak load, with no manual work, when any one component fails. Every order passes through all of the tiers in this inventory. Which tiers fall short? Choose three.
   exhibit: |
-    Internet   2 ISPs, separate routes, auto failover;
-               either can carry the peak
-    Firewall   2 units, active/passive, auto failover;
-               either can carry the peak
-    Balancer   1 unit with 2 power supplies
-    Web        3 servers, each can carry 50% of peak
-    App        2 servers, each can carry 60% of peak
-    Database   2 full-size nodes, clustered, auto failover
-    Storage    4 disks in RAID 0, shared by both nodes
-    Power      2 full-size feeds, each with its own UPS
+    Internet 2 ISPs, separate routes, auto failover;
+             either can carry the peak
+    Firewall 2 units, active/passive, auto failover;
+             either can carry the peak
+    Balancer 1 unit with 2 power supplies
+    Web      3 servers, each can carry 50% of peak
+    App      2 servers, each can carry 60% of peak
+    Database 2 full-size nodes, clustered,
+             auto failover
+    Storage  4 disks in RAID 0, shared by both nodes
+    Power    2 full-size feeds,
+             each with its own UPS
   options:
     - text: Internet
       note: The two providers share no route, and either one takes the whole load automatically.

@@ -80,8 +80,9 @@
     file-1  7.8   internal  yes
     wiki-1  5.3   internal  no
 
-    Manual check: web-1 was flagged by its version banner,
-    but the vendor's backported fix is installed and active.
+    Manual check: web-1 was flagged by its version
+    banner, but the vendor's backported fix is
+    installed and active.
     All other findings were reproduced.
   options:
     - text: web-1
@@ -194,14 +195,14 @@
   type: select
   prompt: This firewall reads its rules from the top and applies the first one that matches. Every service uses its standard port. Which new connections does it allow? Choose three.
   exhibit: |
-    #  ACTION SOURCE        DESTINATION      PORT
-    1  deny   192.0.2.66    any              any
-    2  allow  192.0.2.0/24  any              tcp/443
-    3  allow  192.0.2.0/24  198.51.100.53    udp/53
-    4  deny   any           203.0.113.99     any
-    5  allow  192.0.2.0/28  198.51.100.0/24  tcp/22
-    6  allow  192.0.2.66    198.51.100.20    tcp/3389
-    7  deny   any           any              any
+    # ACTION SOURCE        DESTINATION      PORT
+    1 deny   192.0.2.66    any              any
+    2 allow  192.0.2.0/24  any              tcp/443
+    3 allow  192.0.2.0/24  198.51.100.53    udp/53
+    4 deny   any           203.0.113.99     any
+    5 allow  192.0.2.0/28  198.51.100.0/24  tcp/22
+    6 allow  192.0.2.66    198.51.100.20    tcp/3389
+    7 deny   any           any              any
   options:
     - text: HTTPS from 192.0.2.40 to 203.0.113.99
       correct: true
@@ -323,15 +324,16 @@
   type: select
   prompt: You are certifying access to the finance system. Clerks may enter invoices, managers may approve them, and auditors may only view them. Clerks and managers may view as well. No other job gets any access, and accounts of people who have left must be disabled. Which accounts need correcting? Choose three.
   exhibit: |
-    USER    JOB IN HR RECORD        ACCOUNT   RIGHTS
-    adunn   clerk                   enabled   view, enter
-    bcho    manager (was clerk)     enabled   view, enter,
-                                              approve
-    cruiz   auditor (was clerk)     enabled   view
-    dnolan  left in March           enabled   view
-    eward   manager                 enabled   view, approve
-    fkhan   left in May             disabled  none
-    gmoss   sales (was auditor)     enabled   view
+    USER   JOB IN HR RECORD    ACCOUNT  RIGHTS
+    adunn  clerk               enabled  view, enter
+    bcho   manager (was clerk) enabled  view, enter,
+                                        approve
+    cruiz  auditor (was clerk) enabled  view
+    dnolan left in March       enabled  view
+    eward  manager             enabled  view,
+                                        approve
+    fkhan  left in May         disabled none
+    gmoss  sales (was auditor) enabled  view
   options:
     - text: adunn
       note: Viewing and entering invoices is exactly what a clerk is allowed.
@@ -361,14 +363,16 @@
   exhibit: |
     if alert.source in APPROVED_SCANNERS:
         close_alert()
-    elif alert.score >= 80 and host.type == "laptop":
+    elif (alert.score >= 80
+          and host.type == "laptop"):
         isolate_host()
     elif alert.score >= 80 or user.is_admin:
         page_on_call()
     else:
         create_ticket()
 
-    # APPROVED_SCANNERS holds one address: 192.0.2.15
+    # APPROVED_SCANNERS holds one address:
+    #   192.0.2.15
   categories: [Close the alert, Isolate the host, Page the on-call analyst, Create a ticket]
   entries:
     - text: Score 95 on a laptop, standard user, source 192.0.2.15
@@ -438,17 +442,17 @@
   type: select
   prompt: You are hunting through the logs of one workstation, whose user was at her desk. The proxy does not decrypt TLS, and the company's only approved updater is patchagent.exe. Which conclusions does the evidence support? Choose three.
   exhibit: |
-    PROXY     DESTINATION            SENT   RECEIVED
-    10:00:07  cdn-sync.example:443   412 B  96 B
-    10:02:41  news.example.org:443   3 KB   2 MB
-    10:05:07  cdn-sync.example:443   412 B  96 B
-    10:08:19  patch.example.com:443  2 KB   310 MB
-    10:10:07  cdn-sync.example:443   412 B  5 KB
-    10:15:07  cdn-sync.example:443   84 MB  96 B
-    ENDPOINT  PROCESS                CONNECTS TO
-              Temp\svch0st.exe       cdn-sync.example
-              firefox.exe            news.example.org
-              patchagent.exe         patch.example.com
+    PROXY    DESTINATION           SENT   RECEIVED
+    10:00:07 cdn-sync.example:443  412 B  96 B
+    10:02:41 news.example.org:443  3 KB   2 MB
+    10:05:07 cdn-sync.example:443  412 B  96 B
+    10:08:19 patch.example.com:443 2 KB   310 MB
+    10:10:07 cdn-sync.example:443  412 B  5 KB
+    10:15:07 cdn-sync.example:443  84 MB  96 B
+    ENDPOINT PROCESS               CONNECTS TO
+             Temp\svch0st.exe      cdn-sync.example
+             firefox.exe           news.example.org
+             patchagent.exe        patch.example.com
   options:
     - text: The workstation is beaconing to cdn-sync.example.
       correct: true
@@ -476,9 +480,9 @@
   type: table
   prompt: Several gigabytes of design files were uploaded to an outside host today. Use the three logs to complete the incident record. All of the clocks are accurate, and services use their standard ports.
   exhibit: |
-    FIREWALL (UTC)                         OUT     IN
-    14:20 192.0.2.57 > 198.51.100.9:443    20 MB   6 GB
-    14:42 192.0.2.61 > 203.0.113.80:22     4 GB    15 MB
+    FIREWALL (UTC)                      OUT    IN
+    14:20 192.0.2.57 > 198.51.100.9:443 20 MB  6 GB
+    14:42 192.0.2.61 > 203.0.113.80:22  4 GB   15 MB
     DHCP LEASES (UTC)
     06:05-14:05 192.0.2.61 laptop-07
     13:30-21:30 192.0.2.57 laptop-33

@@ -39,10 +39,12 @@
       Stock worth $800,000; a flood ruins 25% of it
       Expected once in 20 years
     Laptop theft
-      200 laptops worth $1,500 each; none is recovered
+      200 laptops worth $1,500 each;
+        none is recovered
       Expected twice a quarter, one laptop each time
     Ransomware
-      System worth $150,000; 60% of its value survives
+      System worth $150,000;
+        60% of its value survives
       Expected once in 4 years
   columns: [SLE, ARO, ALE]
   rows:
@@ -197,17 +199,20 @@
   type: select
   prompt: You are doing due diligence on a vendor's hosted payroll service and have summarized its evidence. Which of your company's requirements does the vendor fail to meet? Choose three.
   exhibit: |
-    Audit       outside firm, 5 months ago, no findings;
-                scope: the vendor's recruiting product
-    Pen test    outside firm, 8 months ago; scope: payroll
-                service; all findings fixed and retested
-    Encryption  TLS 1.3 in transit; AES-256 at rest,
-                backups included
-    Hosting     Germany; backups with a subcontractor
-                in Singapore
-    Contract    customer may audit on 30 days' notice;
-                breaches reported within 5 business days;
-                data deleted 30 days after termination
+    Audit      outside firm, 5 months ago,
+               no findings; scope: the vendor's
+               recruiting product
+    Pen test   outside firm, 8 months ago;
+               scope: payroll service;
+               all findings fixed and retested
+    Encryption TLS 1.3 in transit; AES-256 at rest,
+               backups included
+    Hosting    Germany; backups with a subcontractor
+               in Singapore
+    Contract   customer may audit on 30 days'
+               notice; breaches reported within
+               5 business days; data deleted
+               30 days after termination
   options:
     - text: The service has had an independent audit in the past year.
       correct: true
@@ -284,18 +289,20 @@
   type: select
   prompt: An employee of Norvale, whose only domain is norvale.example, has reported this message. You are turning it into a training example. Which warning signs does it really contain? Choose three.
   exhibit: |
-    From:    Norvale Payroll <payroll@norva1e.example>
-    To:      Dana Reyes <dreyes@norvale.example>
+    From: Norvale Payroll <payroll@norva1e.example>
+    To: Dana Reyes <dreyes@norvale.example>
     Subject: Confirm your bank details
-    Checks:  spf=pass dkim=pass dmarc=pass
-    Files:   none
+    Checks: spf=pass dkim=pass dmarc=pass
+    Files: none
 
     Hello Dana,
-    Confirm your bank details within two hours, or this
-    month's salary will be withheld.
+    Confirm your bank details within two hours, or
+    this month's salary will be withheld.
 
-    Link text:   https://hr.norvale.example/pay
-    Link target: https://hr.norvale.example.example.net/pay
+    Link text:
+      https://hr.norvale.example/pay
+    Link target:
+      https://hr.norvale.example.example.net/pay
   options:
     - text: The sender uses a look-alike domain.
       correct: true

@@ -1,13 +1,22 @@
 summary: A threat vector is the route that one attack takes, and the attack surface is every route that is open. This objective covers routes through technology, through suppliers and through people.
 sections:
   - heading: Things that are delivered
-    body: Email, texts, chat and calls all let a stranger reach an employee under a false name, since display names and caller ID are easy to fake. Files carry macros or hide a program behind a double extension. Images can hold scripts (SVG) or links (QR codes). Removable media skips the network, so it can reach disconnected (air-gapped) systems, and leaving drives for people to find is called baiting. Turning off AutoRun keeps inserted media from starting a program.
+    body:
+      - Email, texts, chat and calls all let a stranger reach an employee under a false name, since display names and caller ID are easy to fake.
+      - Files carry macros or hide a program behind a double extension. Images can hold scripts (SVG) or links (QR codes).
+      - Removable media skips the network, so it can reach disconnected (air-gapped) systems, and leaving drives for people to find is called baiting. Turning off AutoRun keeps inserted media from starting a program.
   - heading: Things that are left open
-    body: Other vectors need no victim to act. Attackers scan for open service ports such as remote desktop (RDP), for default credentials and for unsupported systems that will never be patched. Installed clients add code to every endpoint, while agentless tools concentrate credentials on one server. Open Wi-Fi, rogue access points, wall jacks without 802.1X authentication and discoverable Bluetooth expose a network to anyone nearby. From a wall jack, specially tagged frames can even reach another network segment, which is called VLAN hopping.
+    body:
+      - Other vectors need no victim to act. Attackers scan for open service ports such as remote desktop (RDP), for default credentials and for unsupported systems that will never be patched. Installed clients add code to every endpoint, while agentless tools concentrate credentials on one server.
+      - Open Wi-Fi, rogue access points, wall jacks without 802.1X authentication and discoverable Bluetooth expose a network to anyone nearby. From a wall jack, specially tagged frames can even reach another network segment, which is called VLAN hopping.
   - heading: Companies that you trust
-    body: A supply chain attack compromises a vendor, a supplier or a managed service provider (MSP) in order to reach its customers. An MSP is especially attractive because it holds privileged access to many networks.
+    body:
+      - A supply chain attack compromises a vendor, a supplier or a managed service provider (MSP) in order to reach its customers. An MSP is especially attractive because it holds privileged access to many networks.
   - heading: People
-    body: Social engineering persuades instead of breaking in, usually with authority or urgency. Phishing is a deceptive message that seeks a click, a password or a payment. Impersonation borrows an identity, and pretexting invents a reason for the request. Business email compromise uses a trusted mailbox to redirect payments, with no malware to detect. Disinformation is spread knowingly and misinformation in good faith. The common defense is to verify through a channel that you already trust.
+    body:
+      - Social engineering persuades instead of breaking in, usually with authority or urgency. Phishing is a deceptive message that seeks a click, a password or a payment.
+      - Impersonation borrows an identity, and pretexting invents a reason for the request. Business email compromise uses a trusted mailbox to redirect payments, with no malware to detect. Disinformation is spread knowingly and misinformation in good faith.
+      - The common defense is to verify through a channel that you already trust.
 contrasts:
   - heading: Which kind of phishing?
     terms:

@@ -20,4 +20,10 @@ describe('checkGuides', () => {
         );
         expect(listMessages(problems)).toEqual([expect.stringContaining('"**Salt**" is Markdown')]);
     });
+
+    it('rejects a Markdown list marker at the start of a later paragraph', () => {
+        const section = { heading: 'Heading', body: 'First.\n\n- Second.' };
+        const problems = checkGuides(createSources({ primers: [{ ...createPrimer(), sections: [section] }] }));
+        expect(listMessages(problems)).toEqual([expect.stringContaining('"- Second." is Markdown')]);
+    });
 });

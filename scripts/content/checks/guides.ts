@@ -6,7 +6,7 @@ import { countWords } from '../text/words';
 /** About two minutes of reading. */
 const MIN_PRIMER_WORDS = 330;
 const MAX_PRIMER_WORDS = 480;
-const MARKDOWN = /\*\*.+?\*\*|`.+?`|\[.+?\]\(.+?\)|^(?:#+|[-*]) \S+/;
+const MARKDOWN = /\*\*.+?\*\*|`.+?`|\[.+?\]\(.+?\)|^(?:#+|[-*]) \S+/m;
 
 function findMarkdown(texts: string[]): string[] {
     return texts

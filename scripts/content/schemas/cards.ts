@@ -20,7 +20,7 @@ export const cardSchema = z.strictObject({
     tags: z.array(z.enum(['ports'])).default([]),
     version: z.int().positive().default(1),
     prompt: createTextSchema(300),
-    exhibit: createExhibitSchema(8).optional(),
+    exhibit: createExhibitSchema(10).optional(),
     explanation: createTextSchema(400).refine((text) => countSentences(text) <= 3, 'must be at most three sentences'),
 });
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { countSentences } from '../text/words';
 
-const MAX_EXHIBIT_LINE_LENGTH = 56;
+const MAX_EXHIBIT_LINE_LENGTH = 48;
 
 function describeNonString(value: unknown): string {
     return value === undefined || value === null ? 'is required' : 'must be a string; quote the value';

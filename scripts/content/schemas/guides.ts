@@ -2,6 +2,15 @@ import { z } from 'zod';
 
 import { createTextSchema, flagSchema, textSchema } from './fields';
 
+const sectionSchema = z.strictObject({
+    heading: textSchema,
+    body: z
+        .array(textSchema)
+        .min(1)
+        .max(4)
+        .transform((paragraphs) => paragraphs.join('\n\n')),
+});
+
 const contrastSchema = z.strictObject({
     heading: textSchema,
     terms: z
@@ -12,10 +21,7 @@ const contrastSchema = z.strictObject({
 
 export const primerSchema = z.strictObject({
     summary: textSchema,
-    sections: z
-        .array(z.strictObject({ heading: textSchema, body: textSchema }))
-        .min(2)
-        .max(5),
+    sections: z.array(sectionSchema).min(2).max(5),
     contrasts: z.array(contrastSchema).min(2).max(5),
     sources: z.array(textSchema).default([]),
 });

@@ -18,7 +18,7 @@ const itemSchema = z.strictObject({
     ...questionFields,
     objective: objectiveIdSchema,
     prompt: createTextSchema(450),
-    exhibit: createExhibitSchema(12).optional(),
+    exhibit: createExhibitSchema(15).optional(),
     explanation: createTextSchema(450),
 });
 

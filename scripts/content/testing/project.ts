@@ -43,6 +43,12 @@ forms: []
 sheets: []
 `;
 
+/** A primer source in which every section has the given `body`. */
+export function createPrimerYaml(body: string | string[]): string {
+    const { summary, sections, contrasts } = createPrimer();
+    return stringify({ summary, sections: sections.map(({ heading }) => ({ heading, body })), contrasts });
+}
+
 const VALID_FILES = {
     'exam.yaml': MANIFEST_YAML,
     'syllabus/topics.yaml': '"1.1": [Fencing]',
@@ -51,7 +57,7 @@ const VALID_FILES = {
     'glossary.yaml': '[]',
     'acronym-cards.yaml': '[]',
     'cards/1.1.yaml': CARD_YAML,
-    'primers/1.1.yaml': stringify({ ...createPrimer(), file: undefined, objective: undefined }),
+    'primers/1.1.yaml': createPrimerYaml(['Body.']),
     'exercises/1.yaml': stringify([{ ...createOrderItem(), file: undefined, id: 'x-response', title: 'Response' }]),
 };
 
