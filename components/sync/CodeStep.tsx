@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useToast } from '../../contexts/ToastContext';
 import { useUserStore } from '../../contexts/UserStoreContext';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useSyncAction } from '../../hooks/useSyncAction';
 import { useSyncClient } from '../../hooks/useSyncClient';
-import { countUnsentReviews, isOwnedByAnotherAccount } from '../../lib/sync/account';
+import { countUnsentReviews, isOwnedByAnotherAccount, type SignInGrant } from '../../lib/sync/account';
 import { CODE_LENGTH, CODE_LIFETIME_MS } from '../../lib/sync/protocol/limits';
 import { MINUTE_MS } from '../../lib/util/time';
 import { openTab } from '../shell/navigation';
@@ -27,6 +28,7 @@ interface CodeStepProps {
 export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
     const store = useUserStore();
     const client = useSyncClient();
+    const showToast = useToast();
     const { isBusy, failure, runAction } = useSyncAction();
     const [text, setText] = useState('');
     const [submittedText, setSubmittedText] = useState<string | null>(null);
@@ -46,9 +48,14 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
         if (isOwnedByAnotherAccount(store, grant)) {
             setAccountSwitch({ grant, unsentReviewCount: await countUnsentReviews(store) });
         } else {
-            await client.signIn(grant);
-            openTab('/settings');
+            await completeSignIn(grant);
         }
+    }
+
+    async function completeSignIn(grant: SignInGrant): Promise<void> {
+        await client.signIn(grant);
+        showToast('You are signed in, and sync is on.');
+        openTab('/settings');
     }
 
     function getFieldError(): string | undefined {
@@ -69,7 +76,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
                 </Text>
                 <Input
                     label={`${CODE_LENGTH}-digit code`}
-                    hint={`It works for ${CODE_LIFETIME_MS / MINUTE_MS} minutes. No email? Check your spam folder.`}
+                    hint={`It works for ${CODE_LIFETIME_MS / MINUTE_MS} minutes. No email? Check spam.`}
                     error={getFieldError()}
                     value={text}
                     onChangeText={setText}
@@ -84,7 +91,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
                 <Button label="Sign in" busy={isBusy} onPress={submitCode} />
             </Panel>
             <ResendCodeButton email={email} />
-            {accountSwitch && <SwitchAccountSheet {...accountSwitch} onCancel={onBack} />}
+            {accountSwitch && <SwitchAccountSheet {...accountSwitch} onConfirm={completeSignIn} onCancel={onBack} />}
         </Screen>
     );
 }

@@ -3,7 +3,6 @@ import { useSyncAction } from '../../hooks/useSyncAction';
 import { useSyncClient } from '../../hooks/useSyncClient';
 import { formatCount } from '../../lib/format/numbers';
 import type { SignInGrant } from '../../lib/sync/account';
-import { openTab } from '../shell/navigation';
 import { Banner } from '../ui/Banner';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { FailureBanner } from './FailureBanner';
@@ -14,18 +13,19 @@ export interface AccountSwitch {
 }
 
 interface SwitchAccountSheetProps extends AccountSwitch {
+    onConfirm(grant: SignInGrant): Promise<void>;
     onCancel(): void;
 }
 
 /** Asks before a sign-in removes another account's progress from this device. */
-export function SwitchAccountSheet({ grant, unsentReviewCount, onCancel }: SwitchAccountSheetProps): ReactElement {
+export function SwitchAccountSheet({
+    grant,
+    unsentReviewCount,
+    onConfirm,
+    onCancel,
+}: SwitchAccountSheetProps): ReactElement {
     const client = useSyncClient();
     const { isBusy, failure, runAction } = useSyncAction();
-
-    async function switchAccount(): Promise<void> {
-        await client.signIn(grant);
-        openTab('/settings');
-    }
 
     function cancelSwitch(): void {
         if (!isBusy) {
@@ -41,7 +41,7 @@ export function SwitchAccountSheet({ grant, unsentReviewCount, onCancel }: Switc
             message={`The progress on this device belongs to another account. Signing in as ${grant.email} removes it from this device. What was synced stays in the other account.`}
             confirmLabel="Remove and sign in"
             busy={isBusy}
-            onConfirm={() => runAction(switchAccount)}
+            onConfirm={() => runAction(() => onConfirm(grant))}
             onCancel={cancelSwitch}
         >
             {unsentReviewCount > 0 && (

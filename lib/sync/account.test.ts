@@ -4,6 +4,7 @@ import { throwUnreachable } from '../../test/sync/memoryBackend';
 import { createSignedInDevices, syncInOrder } from '../../test/sync/testDevice';
 import { getSortedIds, OTHER_EMAIL } from '../../test/sync/wireFixtures';
 import { updateSettings } from '../settings/settings';
+import { MINUTE_MS } from '../util/time';
 import { countUnsentReviews, isOwnedByAnotherAccount } from './account';
 import { getSignedInAccount } from './syncState';
 
@@ -114,4 +115,16 @@ test('the same address under a new user id keeps and uploads the local progress'
     expect(await tablet.sync()).toBe('unauthorized');
     await tablet.signIn();
     expect(getSortedIds(backend.accounts[0].rows)).toEqual(getSortedIds(logs));
+});
+
+test("settings edited under a deleted account do not replace the next account's", async () => {
+    const { backend, phone, tablet } = await createSignedInDevices();
+    await tablet.signIn(OTHER_EMAIL);
+    await updateSettings(tablet.store, { examDate: '2027-06-01' });
+    await tablet.sync();
+    backend.clock.advanceBy(MINUTE_MS);
+    await updateSettings(phone.store, { examDate: '2027-09-15' });
+    await phone.client.deleteAccount();
+    await phone.signIn(OTHER_EMAIL);
+    expect(phone.getSettings().examDate).toBe('2027-06-01');
 });

@@ -7,8 +7,14 @@ import { createLanNetwork, LOOPBACK_NETWORK, type DevNetwork } from './network';
 
 const APP_PORT = process.env.APP_PORT ?? '8081';
 
-/** Expo needs no account, downloads no tools and does not advertise itself on the network. */
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const EXPO_ENVIRONMENT = {
+    // Expo needs no account, downloads no tools and does not advertise itself on the network.
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+    // Metro cannot serve a lazy bundle from outside dev/, which is where every dynamic import of the app points.
+    EXPO_NO_METRO_LAZY: '1',
+};
 
 /** Resolves with the exit code. */
 async function runDevelopment(): Promise<number> {
