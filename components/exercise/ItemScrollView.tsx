@@ -1,6 +1,5 @@
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { ScrollIntoViewContext } from '../../contexts/ScrollIntoViewContext';
 import { clamp } from '../../lib/util/math';
@@ -11,26 +10,23 @@ interface ItemScrollViewProps {
 
 /** The scrolling body of an item, inside a Screen that does not scroll. A new `key` starts it at the top again. */
 export function ItemScrollView({ children }: ItemScrollViewProps): ReactElement {
-    const isMotionReduced = useReducedMotion();
     const scrollRef = useRef<ScrollView>(null);
     const contentRef = useRef<View>(null);
     const viewportRef = useRef({ offset: 0, height: 0 });
 
-    const scrollIntoView = useCallback(
-        (view: View) => {
-            if (!contentRef.current) {
-                return;
-            }
-            view.measureLayout(contentRef.current, (_left, top, _width, height) => {
-                const viewport = viewportRef.current;
-                const offsetShowingBottom = top + height + SPACE.lg - viewport.height;
-                const offsetShowingTop = top - SPACE.sm;
-                const y = clamp(viewport.offset, offsetShowingBottom, offsetShowingTop);
-                scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
-            });
-        },
-        [isMotionReduced],
-    );
+    const scrollIntoView = useCallback((view: View) => {
+        if (!contentRef.current) {
+            return;
+        }
+        view.measureLayout(contentRef.current, async (_left, top, _width, height) => {
+            const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
+            const viewport = viewportRef.current;
+            const offsetShowingBottom = top + height + SPACE.lg - viewport.height;
+            const offsetShowingTop = top - SPACE.sm;
+            const y = clamp(viewport.offset, offsetShowingBottom, offsetShowingTop);
+            scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+        });
+    }, []);
 
     return (
         <ScrollView
