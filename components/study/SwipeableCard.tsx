@@ -86,5 +86,5 @@ export function SwipeableCard({ isRevealed, onReveal, onGrade, footer, children 
 
 const styles = StyleSheet.create({
     card: { flex: 1, borderWidth: 1, borderRadius: CORNER.panel, overflow: 'hidden' },
-    content: { flexGrow: 1, gap: SPACE.lg, padding: 20 },
+    content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg },
 });

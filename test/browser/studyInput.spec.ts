@@ -1,6 +1,7 @@
 import { AGAIN, EASY, GOOD } from '../../lib/scheduling/grade';
 import { bank } from '../support/builtContent';
 import { getButton, getGradeButton, getShownCard, launchApp, readSavedStore, scaleText } from './support/appDriver';
+import { doubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 
 test.use({ hasTouch: true });
@@ -30,19 +31,6 @@ async function swipeCard(page, deltaX, deltaY) {
         await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
     }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
-/** Taps twice, exactly 80 ms apart on the page's clock. `replacement` is the control that the first tap brings up. */
-async function doubleTap(page, button, replacement) {
-    await button.click({ trial: true });
-    const { x, y } = await getCenter(button);
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
-    await page.mouse.click(x + 20, y);
-    await expect(replacement).toBeVisible();
-    await page.clock.runFor(80);
-    await page.mouse.click(x + 20, y);
-    await page.clock.resume();
-    await replacement.click({ trial: true });
 }
 
 async function openLongestCardWithLargeText(page) {
@@ -142,4 +130,16 @@ test('the answer enters the accessibility tree only on reveal', async ({ page })
     expect(await page.locator('body').ariaSnapshot()).not.toContain(answer);
     await getButton(page, 'Show answer').click();
     expect(await page.locator('body').ariaSnapshot()).toContain(answer);
+});
+
+test('the widest exhibit fits a phone without wrapping', async ({ page }) => {
+    const countColumns = (card) => Math.max(...(card.exhibit ?? '').split('\n').map((line) => line.length));
+    const card = bank.cards.reduce((widest, other) => (countColumns(other) > countColumns(widest) ? other : widest));
+    await page.setViewportSize({ width: 360, height: 740 });
+    await launchApp(page, { pro: true, path: `/study?cards=${card.id}` });
+    const lineCount = await page
+        .getByLabel('Exhibit')
+        .locator('div')
+        .evaluate((text) => Math.round(text.offsetHeight / parseFloat(getComputedStyle(text).lineHeight)));
+    expect(lineCount).toBe(card.exhibit.split('\n').length);
 });
