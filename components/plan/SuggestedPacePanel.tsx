@@ -1,12 +1,15 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useDailyStudyData } from '../../hooks/useDailyStudyData';
 import { useSlicedTask } from '../../hooks/useSlicedTask';
 import { useStudyData } from '../../hooks/useStudyData';
+import type { Catalog } from '../../lib/content/types';
 import { formatDuration } from '../../lib/format/durations';
+import { formatCount } from '../../lib/format/numbers';
 import { forecastScenario, overrideSettings } from '../../lib/plan/examForecast';
 import { MAX_PLAN_DAY_COUNT } from '../../lib/plan/examWindow';
 import { describeFreeScope } from '../../lib/plan/paceMessages';
 import { suggestPace } from '../../lib/plan/suggestedPace';
+import { getUnlockedCards } from '../../lib/purchase/locks';
 import type { StudyData } from '../../lib/study/studyData';
 import type { YieldIfNeeded } from '../../lib/util/timeSlicer';
 import { Banner } from '../ui/Banner';
@@ -22,10 +25,12 @@ interface SuggestedPacePanelProps {
     onAdopt(newPerDay: number): void;
 }
 
+/** The whole exam's pace, also for a free user: the free domain's own pace would leave no days for the rest. */
 export function SuggestedPacePanel({ dayCount, currentNewPerDay, onAdopt }: SuggestedPacePanelProps): ReactElement {
     const data = useDailyStudyData(useStudyData());
-    const { newPerDay, coverage } = suggestPace(data, dayCount);
-    const meanDailyMs = useMeanDailyMs(data, dayCount, newPerDay);
+    const unlockedData = useMemo(() => ({ ...data, isPro: true }), [data]);
+    const { newPerDay, coverage } = suggestPace(unlockedData, dayCount);
+    const meanDailyMs = useMeanDailyMs(unlockedData, dayCount, newPerDay);
     return (
         <Panel title="The pace for this date">
             <MetricRow>
@@ -33,7 +38,7 @@ export function SuggestedPacePanel({ dayCount, currentNewPerDay, onAdopt }: Sugg
                 <Metric value={meanDailyMs === undefined ? '…' : formatDuration(meanDailyMs)} label="Average day" />
             </MetricRow>
             <Text tone="neutral">{`That covers ${coverage} before your exam.`}</Text>
-            {!data.isPro && <Text tone="neutral">{describeUnlockedPace(data, dayCount)}</Text>}
+            {!data.isPro && <Text tone="neutral">{describeFreePeriod(data.catalog, newPerDay)}</Text>}
             {currentNewPerDay === newPerDay ? (
                 <Banner tone="positive" message="Your limit is set to this pace." />
             ) : (
@@ -59,7 +64,7 @@ function useMeanDailyMs(data: StudyData, dayCount: number, newPerDay: number): n
     return useSlicedTask(forecastPace).result?.meanDailyMs;
 }
 
-function describeUnlockedPace(data: StudyData, dayCount: number): string {
-    const { newPerDay, coverage } = suggestPace({ ...data, isPro: true }, dayCount);
-    return `${describeFreeScope(data.catalog)} With every domain unlocked, ${newPerDay} a day covers ${coverage}.`;
+function describeFreePeriod(catalog: Catalog, newPerDay: number): string {
+    const dayCount = Math.ceil(getUnlockedCards(catalog, false).length / newPerDay);
+    return `The free cards last ${formatCount(dayCount, 'day')}. ${describeFreeScope(catalog)}`;
 }

@@ -34,8 +34,12 @@ test.describe('onboarding with an exam in 60 days', () => {
         await expect(page.getByRole('group', { name: /^Average day: \d+ min/ })).toBeVisible();
     });
 
+    test('tells a free user how long Domain 1 lasts', async ({ page }) => {
+        await expect(page.getByText(/last \d+ days\. This is Domain 1 only, 12% of the exam/)).toBeVisible();
+    });
+
     test('adopts the required pace with one tap', async ({ page }) => {
-        const requiredLimit = Math.ceil(getUnlockedCards(bank, false).length / 60);
+        const requiredLimit = Math.ceil(bank.cards.length / 60);
         await getButton(page, `Use ${requiredLimit} a day`).click();
         await getButton(page, 'Get started').click();
         await expect(getHeading(page, `${requiredLimit} new cards ready`)).toBeVisible();
