@@ -8,16 +8,17 @@ import { formatDuration } from '../../lib/format/durations';
 import { formatCount, formatNumber, formatPercent } from '../../lib/format/numbers';
 import type { ReviewLog } from '../../lib/journal/entries';
 import { getCaughtUpMessage } from '../../lib/study/caughtUpMessage';
+import { getDueCards } from '../../lib/study/queue';
 import { buildSessionQueue } from '../../lib/study/sessionQueue';
 import { computeSessionTotals } from '../../lib/study/sessionTotals';
-import type { StudyScope } from '../../lib/study/studyData';
+import type { StudyData, StudyScope } from '../../lib/study/studyData';
 import { navigateBack } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { Metric, MetricRow } from '../ui/Metric';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
-import { StatusMessage } from '../ui/StatusMessage';
+import { StatusMessage, type StatusMessageProps } from '../ui/StatusMessage';
 
 interface StudySummaryProps {
     scope: StudyScope;
@@ -42,22 +43,7 @@ export function StudySummary({ scope, logs, onContinue, onUndo, children }: Stud
     return (
         <Screen footer={footer}>
             <View style={styles.center}>
-                {readyCount === 0 ? (
-                    <StatusMessage
-                        icon={CircleCheck}
-                        tone="positive"
-                        headingLevel={1}
-                        title="All caught up"
-                        message={getCaughtUpMessage(data, scope)}
-                    />
-                ) : (
-                    <StatusMessage
-                        icon={Coffee}
-                        headingLevel={1}
-                        title="Session summary"
-                        message={`${formatCount(readyCount, 'card is', 'cards are')} ready when you are.`}
-                    />
-                )}
+                <StatusMessage headingLevel={1} {...describeSessionEnd(data, scope, readyCount, logs.length > 0)} />
                 {totals && (
                     <Panel>
                         <MetricRow>
@@ -71,6 +57,25 @@ export function StudySummary({ scope, logs, onContinue, onUndo, children }: Stud
             </View>
         </Screen>
     );
+}
+
+function describeSessionEnd(
+    data: StudyData,
+    scope: StudyScope,
+    readyCount: number,
+    hasGrades: boolean,
+): StatusMessageProps {
+    if (readyCount > 0) {
+        const message = `${formatCount(readyCount, 'card is', 'cards are')} ready when you are.`;
+        return { icon: Coffee, title: 'Session summary', message };
+    }
+    // Finishing a chosen set, such as the 50 most overdue, can leave other cards due.
+    const otherDueCount = scope.cardIds && hasGrades ? getDueCards(data).length : 0;
+    if (otherDueCount > 0) {
+        const message = `${formatCount(otherDueCount, 'other card is', 'other cards are')} still due.`;
+        return { icon: CircleCheck, tone: 'positive', title: 'Session complete', message };
+    }
+    return { icon: CircleCheck, tone: 'positive', title: 'All caught up', message: getCaughtUpMessage(data, scope) };
 }
 
 const styles = StyleSheet.create({

@@ -95,6 +95,12 @@ test('the summary offers Continue once a card returns', async ({ page }) => {
     expect(await getShownCard(page)).toBe(card);
 });
 
+test('finishing a chosen set says how many other cards are still due', async ({ page }) => {
+    await launchApp(page, { path: `/study?cards=${bank.cards[0].id}`, reviewCount: 120 });
+    await gradeShownCard(page, 'Easy');
+    await expect(page.getByText(/^\d+ other cards are still due/)).toBeVisible();
+});
+
 test('undo from the summary restores the allowance and the streak', async ({ page }) => {
     await launchApp(page, { settings: { newPerDay: 1 } });
     await getButton(page, 'Study').click();
