@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { LazyResource } from '../lib/util/lazyResource';
 
-interface ResourceStatus<Value> {
+export interface ResourceStatus<Value> {
     /** Undefined until loaded. */
     value: Value | undefined;
     hasFailed: boolean;

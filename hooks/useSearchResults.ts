@@ -4,10 +4,10 @@ import { getSearchIndexResource } from '../lib/search/indexResource';
 import { isBlankQuery } from '../lib/search/query';
 import type { SearchResults } from '../lib/search/searchIndex';
 import { useBank } from './useContent';
-import { useResourceStatus } from './useResourceStatus';
+import { useResourceStatus, type ResourceStatus } from './useResourceStatus';
 
 /** Starts to build the index. A blank `query` lists everything at once; any other waits for the index. */
-export function useSearchResults(query: string): ReturnType<typeof useResourceStatus<SearchResults>> {
+export function useSearchResults(query: string): ResourceStatus<SearchResults> {
     const bank = useBank();
     const { value: index, hasFailed, retryLoad } = useResourceStatus(getSearchIndexResource(bank));
     const allResults = useMemo(() => listAllResults(bank), [bank]);

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
@@ -13,6 +12,7 @@ import { useProgress } from '../../hooks/useStudyData';
 import type { CardSummary } from '../../lib/content/types';
 import { setCardStarred, setCardSuspended } from '../../lib/journal/actions';
 import { isCardStarred, isCardSuspended } from '../../lib/journal/progress';
+import { openPrimer } from '../shell/navigation';
 import { LinkRow } from '../ui/LinkRow';
 import { RowGroup } from '../ui/RowGroup';
 
@@ -47,7 +47,7 @@ export function CardActions({ card, onReport, onClose }: CardActionsProps): Reac
 
     function showPrimer(): void {
         onClose();
-        router.navigate(`/primer/${card.objectiveId}`);
+        openPrimer(card.objectiveId);
     }
 
     return (

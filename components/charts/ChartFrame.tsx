@@ -26,7 +26,7 @@ export function ChartFrame({ minHeight, renderChart }: ChartFrameProps): ReactEl
     }
 
     return (
-        <View onLayout={measureFrame} style={[styles.frame, { minHeight }]}>
+        <View testID="chart-frame" onLayout={measureFrame} style={[styles.frame, { minHeight }]}>
             <View style={StyleSheet.absoluteFill}>{size && renderChart(size)}</View>
         </View>
     );

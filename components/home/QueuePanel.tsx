@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { getCaughtUpMessage } from '../../lib/study/caughtUpMessage';
 import { buildQueue, countQueue } from '../../lib/study/queue';
 import type { StudyData } from '../../lib/study/studyData';
 import { MINUTE_MS } from '../../lib/util/time';
+import { openExamList } from '../exam/examNavigation';
 import { QuizButton } from '../quiz/QuizButton';
 import { openStudySession } from '../shell/navigation';
 import { Button } from '../ui/Button';
@@ -30,7 +30,7 @@ export function QueuePanel({ data }: QueuePanelProps): ReactElement {
     const practiceButtons = (
         <ButtonRow>
             <QuizButton />
-            <Button variant="outlined" icon={Timer} label="Practice exam" onPress={() => router.navigate('/exams')} />
+            <Button variant="outlined" icon={Timer} label="Practice exam" onPress={openExamList} />
         </ButtonRow>
     );
 

@@ -44,14 +44,12 @@ export function QuizSummary({ answers, unansweredCount, onContinue }: QuizSummar
     }
 
     const footer = (
-        <View style={styles.footer}>
-            <DoubleTapGuard>
-                <ButtonRow>
-                    <Button variant={canStudyMisses ? 'outlined' : 'filled'} label="Finish" onPress={navigateBack} />
-                    {canStudyMisses && <Button label="Study my misses" onPress={studyMisses} />}
-                </ButtonRow>
-            </DoubleTapGuard>
-        </View>
+        <DoubleTapGuard>
+            <ButtonRow>
+                <Button variant={canStudyMisses ? 'outlined' : 'filled'} label="Finish" onPress={navigateBack} />
+                {canStudyMisses && <Button label="Study my misses" onPress={studyMisses} />}
+            </ButtonRow>
+        </DoubleTapGuard>
     );
     return (
         <Screen footer={footer}>
@@ -105,7 +103,6 @@ export function QuizSummary({ answers, unansweredCount, onContinue }: QuizSummar
 }
 
 const styles = StyleSheet.create({
-    footer: { paddingTop: SPACE.md },
     score: { gap: SPACE.md },
     centered: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -14,6 +14,8 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
     const { resetsAllDevices, resetProgress } = useResetProgress();
     const [typedText, setTypedText] = useState('');
     const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
+    const isConfirmed = typedText.trim() === CONFIRMATION_WORD;
+    const hasWrongCase = !isConfirmed && typedText.trim().toUpperCase() === CONFIRMATION_WORD;
 
     async function runReset(): Promise<void> {
         setStatus('running');
@@ -38,7 +40,7 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
             title="Reset progress?"
             message="This deletes your reviews, streak, exam results, reports and settings. It cannot be undone. A purchase is kept."
             confirmLabel={resetsAllDevices ? 'Reset every device' : 'Reset this device'}
-            confirmDisabled={typedText.trim() !== CONFIRMATION_WORD}
+            confirmDisabled={!isConfirmed}
             busy={status === 'running'}
             onConfirm={runReset}
             onCancel={handleCancel}
@@ -48,6 +50,7 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
             )}
             <Input
                 label={`Type ${CONFIRMATION_WORD} to confirm`}
+                error={hasWrongCase ? 'Use capital letters.' : undefined}
                 value={typedText}
                 onChangeText={setTypedText}
                 autoCapitalize="characters"

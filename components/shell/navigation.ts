@@ -28,6 +28,10 @@ export function openObjective(objectiveId: string): void {
     router.navigate(`/objective/${objectiveId}`);
 }
 
+export function openPrimer(objectiveId: string): void {
+    router.navigate(`/primer/${objectiveId}`);
+}
+
 export function openPaywall(): void {
     router.navigate('/paywall');
 }

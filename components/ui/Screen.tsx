@@ -29,11 +29,15 @@ export function Screen({ header, footer, scrolls = true, wide = false, children 
             <View role="main" style={[layout.fill, safeArea]}>
                 {header && <View style={[column, styles.header]}>{header}</View>}
                 {scrolls ? (
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[content, layout.grow]}>
+                    <ScrollView
+                        tabIndex={0}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[content, layout.grow]}
+                    >
                         {children}
                     </ScrollView>
                 ) : (
-                    <View style={[content, layout.fill]}>{children}</View>
+                    <View style={[content, layout.fill, Boolean(footer) && styles.contentAboveFooter]}>{children}</View>
                 )}
                 {footer && <View style={[column, styles.footer]}>{footer}</View>}
             </View>
@@ -46,5 +50,6 @@ const styles = StyleSheet.create({
     header: { paddingVertical: SPACE.sm, gap: SPACE.sm },
     content: { gap: SPACE.md, paddingBottom: SPACE.md },
     contentWithoutHeader: { paddingTop: SPACE.xl },
-    footer: { gap: SPACE.sm, paddingBottom: SPACE.lg },
+    contentAboveFooter: { paddingBottom: 0 },
+    footer: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.lg },
 });

@@ -5,7 +5,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SWIPE_DISTANCE, TRANSITION_MS } from '../../constants/motion';
-import { CORNER, MIN_TOUCH_SIZE, SPACE } from '../../constants/theme';
+import { CORNER, MIN_TOUCH_SIZE, READING_WIDTH, SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
 import { layout } from './layout';
 import { Text } from './Text';
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     backdrop: { flexGrow: 1, minHeight: 2 * MIN_TOUCH_SIZE },
     sheet: {
         width: '100%',
-        maxWidth: 560,
+        maxWidth: READING_WIDTH,
         flexShrink: 1,
         alignSelf: 'center',
         borderWidth: 1,

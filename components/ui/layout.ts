@@ -3,9 +3,9 @@ import { READING_WIDTH, SPACE } from '../../constants/theme';
 
 /** The flex arrangements that many components share. */
 export const layout = StyleSheet.create({
-    fill: { flex: 1 },
+    fill: { flex: 1, minWidth: 0 },
     grow: { flexGrow: 1 },
-    shrink: { flexShrink: 1 },
+    shrink: { flexShrink: 1, minWidth: 0 },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
     wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
     spreadRow: {
