@@ -1,5 +1,6 @@
-import type { JournalEntry, SyncStatus } from '../journal/entries';
+import type { JournalEntry } from '../journal/entries';
 import { SETTINGS_RECORD } from '../settings/settings';
+import { createRange } from '../util/collections';
 import { readEntriesWithStatus } from './outbox';
 import { countJsonBytes, MAX_BATCH_BYTES, MAX_ENTRIES_PER_CALL } from './protocol/limits';
 import { parseResponse } from './protocol/parseResponse';
@@ -11,6 +12,16 @@ import { areLocalSettingsLater } from './settingsMerge';
 import type { ReportProgress } from './syncProgress';
 import { runSyncWrite, throwIfCancelled, type SyncRun } from './syncRun';
 import { SYNC_STATE_RECORD } from './syncState';
+
+/** The server stores one batch while the device prepares or acknowledges the other. */
+const CONCURRENT_PUSH_COUNT = 2;
+const MAX_BATCH_LENGTH = MAX_ENTRIES_PER_CALL / CONCURRENT_PUSH_COUNT;
+
+interface Batch {
+    ids: string[];
+    /** Null for a single entry that is too large for any request. The device rejects it itself. */
+    request: PushRequest | null;
+}
 
 /** Sends whatever the server lacked at `lastPage`. Returns false when there was nothing to send. */
 export async function pushChanges(
@@ -29,11 +40,7 @@ export async function pushChanges(
     if (hasLaterReset) {
         await sendPush(run, { logs: [], resetAt: encodeTimestamp(resetAt) });
     }
-    for (let offset = 0; offset < outbox.length;) {
-        const entryCount = await pushBatch(run, outbox.slice(offset, offset + MAX_ENTRIES_PER_CALL));
-        reportProgress(entryCount);
-        offset += entryCount;
-    }
+    await pushOutbox(run, outbox, reportProgress);
     // Last and alone, so that settings that the server refuses hold back no review.
     if (hasLaterSettings) {
         await sendPush(run, { logs: [], settings: encodeSettings(settings) });
@@ -41,23 +48,28 @@ export async function pushChanges(
     return hasLaterReset || outbox.length > 0 || hasLaterSettings;
 }
 
-/** Sends the longest prefix of `candidates` that fits in one request. Returns how many entries left the outbox. */
-async function pushBatch(run: SyncRun, candidates: JournalEntry[]): Promise<number> {
-    const { logs, events } = encodeEntriesThatFit(candidates);
-    const entries = candidates.slice(0, logs.length + events.length);
-    if (entries.length === 0) {
-        // No request can carry this entry, so the server could never reject it itself.
-        await saveStatuses(run, new Map([[candidates[0].id, 'rejected']]));
-        return 1;
+async function pushOutbox(run: SyncRun, outbox: JournalEntry[], reportProgress: ReportProgress): Promise<void> {
+    let offset = 0;
+
+    async function pushRemainingBatches(): Promise<void> {
+        while (offset < outbox.length) {
+            const batch = createBatch(outbox.slice(offset, offset + MAX_BATCH_LENGTH));
+            offset += batch.ids.length;
+            await pushBatch(run, batch);
+            reportProgress(batch.ids.length);
+        }
     }
-    const { rejected } = await sendPush(run, { logs, events });
-    const rejectedIds = new Set(rejected.map(({ id }) => id));
-    await saveStatuses(run, new Map(entries.map(({ id }) => [id, rejectedIds.has(id) ? 'rejected' : 'acknowledged'])));
-    return entries.length;
+
+    const workers = createRange(CONCURRENT_PUSH_COUNT).map(pushRemainingBatches);
+    // A failure is thrown only when every worker has ended, so that no push outlives its sync.
+    await Promise.allSettled(workers);
+    await Promise.all(workers);
 }
 
-function encodeEntriesThatFit(candidates: JournalEntry[]): { logs: object[]; events: object[] } {
+/** Takes the longest prefix of `candidates` that fits in one request, and at least one entry. */
+function createBatch(candidates: JournalEntry[]): Batch {
     const wireEntries: Record<JournalEntry['kind'], object[]> = { review: [], event: [] };
+    const ids: string[] = [];
     let byteCount = 0;
     for (const entry of candidates) {
         const wireEntry = entry.kind === 'review' ? encodeLog(entry) : encodeEvent(entry);
@@ -66,20 +78,25 @@ function encodeEntriesThatFit(candidates: JournalEntry[]): { logs: object[]; eve
             break;
         }
         wireEntries[entry.kind].push(wireEntry);
+        ids.push(entry.id);
     }
-    return { logs: wireEntries.review, events: wireEntries.event };
+    if (ids.length === 0) {
+        return { ids: [candidates[0].id], request: null };
+    }
+    return { ids, request: { logs: wireEntries.review, events: wireEntries.event } };
+}
+
+async function pushBatch(run: SyncRun, { ids, request }: Batch): Promise<void> {
+    const rejectedIds = new Set(request ? (await sendPush(run, request)).rejected.map(({ id }) => id) : ids);
+    const batchIds = new Set(ids);
+    await runSyncWrite(run, (writer) =>
+        writer.updateSyncFields(({ id }) =>
+            batchIds.has(id) ? { syncStatus: rejectedIds.has(id) ? 'rejected' : 'acknowledged' } : null,
+        ),
+    );
 }
 
 async function sendPush(run: SyncRun, request: PushRequest): Promise<PushResponse> {
     throwIfCancelled(run);
     return parseResponse(pushResponseSchema, await run.service.pushLogs(run.token, request, run.signal));
-}
-
-function saveStatuses(run: SyncRun, statusesById: ReadonlyMap<string, SyncStatus>): Promise<void> {
-    return runSyncWrite(run, (writer) =>
-        writer.updateSyncFields(({ id }) => {
-            const syncStatus = statusesById.get(id);
-            return syncStatus ? { syncStatus } : null;
-        }),
-    );
 }

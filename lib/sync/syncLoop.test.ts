@@ -9,7 +9,7 @@ import { EASY } from '../scheduling/grade';
 import { updateSettings } from '../settings/settings';
 import { createRange } from '../util/collections';
 import { HOUR_MS, MINUTE_MS } from '../util/time';
-import { countOutbox } from './outbox';
+import { countOutbox, readEntriesWithStatus } from './outbox';
 import { MAX_BODY_BYTES, MAX_ENTRIES_PER_CALL, MAX_PAYLOAD_BYTES } from './protocol/limits';
 import { SYNC_STATE_RECORD } from './syncState';
 
@@ -104,6 +104,16 @@ describe('interruptions', () => {
             expect(getSortedIds(backend.accounts[0].rows)).toEqual(expectedIds);
         }
         expect(stepIndex).toBeGreaterThan(5);
+    });
+
+    test('when one of several concurrent pushes is lost, only its entries stay in the outbox', async () => {
+        const { backend, phone } = await createSignedInDevices();
+        const events = createRange(2 * MAX_ENTRIES_PER_CALL).map(() => createEvent(phone.store, 'note', {}));
+        await appendEntries(phone, events);
+        failCall(backend, 'beforeCall', 1);
+        expect(await phone.sync()).toBe('unreachable');
+        const outbox = await readEntriesWithStatus(phone.store, 'pending');
+        expect(getSortedIds([...outbox, ...backend.accounts[0].rows])).toEqual(getSortedIds(events));
     });
 
     test('a server restored from a backup gets its lost entries back', async () => {

@@ -4,7 +4,7 @@ import { selectLatestReset } from '../../lib/sync/syncState';
 import type { ServerContext } from '../context';
 import { runTransaction } from '../database';
 import { HttpError } from '../httpError';
-import { createEntryRows, selectLatestSettings, type EntryRow, type ParsedPush } from './pushRules';
+import { selectLatestSettings, selectRowsToStore, type EntryRow, type ParsedPush } from './pushRules';
 import { lockUser, updateUser, type EntryTotals } from './userRow';
 
 /** About 700,000 reviews. It bounds the disk space that one account can take. */
@@ -26,7 +26,7 @@ export function savePush({ pool, getTime }: ServerContext, userId: string, push:
         const isNewReset = resetAt !== null && resetAt !== user.resetAt;
         const deleted = isNewReset ? await deleteResetEntries(client, userId, resetAt) : NO_ENTRIES;
 
-        const rows = createEntryRows(push, resetAt, now);
+        const rows = selectRowsToStore(push, resetAt, now);
         const firstReceivedAt = Math.max(now, user.lastReceivedAt + 1);
         const inserted = await insertEntries(client, userId, rows, firstReceivedAt);
 
@@ -67,7 +67,9 @@ async function insertEntries(
         `WITH changed AS (
              INSERT INTO entries (user_id, id, kind, added_at, body, id_hash, received_at)
              SELECT $1, *
-             FROM unnest($2::text[], $3::entry_kind[], $4::bigint[], $5::text[], $6::bigint[], $7::bigint[])
+             FROM unnest(
+                 $2::text[], $3::entry_kind[], $4::bigint[], string_to_array($5, chr(10)), $6::bigint[], $7::bigint[]
+             )
              ON CONFLICT (user_id, id) DO NOTHING
              RETURNING id_hash, octet_length(body) AS byte_count
          ) ${SELECT_CHANGED_TOTALS}`,
@@ -76,7 +78,8 @@ async function insertEntries(
             rows.map((row) => row.id),
             rows.map((row) => row.kind),
             rows.map((row) => row.addedAt),
-            rows.map((row) => row.body),
+            // JSON has no raw line break, and one string is much faster to send than an array of escaped ones.
+            rows.map((row) => row.body).join('\n'),
             rows.map((row) => computeChecksum([row])),
             rows.map((_, index) => firstReceivedAt + index),
         ],

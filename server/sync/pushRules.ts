@@ -7,9 +7,13 @@ import { describeIssue, parseRequest } from '../httpError';
 /** The specification's ReviewLog has no `addedAt`. */
 const pushedLogSchema = logSchema.partial({ addedAt: true });
 
+type PushedLog = z.output<typeof pushedLogSchema>;
+
 export interface ParsedPush extends PushResponse {
-    logs: z.output<typeof pushedLogSchema>[];
-    events: z.output<typeof eventSchema>[];
+    /** Encoded before the user's row is locked, which keeps the lock short. */
+    rows: EntryRow[];
+    /** Their `addedAt` depends on the account's `resetAt`. */
+    logsWithoutAddedAt: PushedLog[];
     settings: VersionedSettings | null;
     resetAt: number | null;
 }
@@ -39,20 +43,23 @@ export function parsePush(body: unknown): ParsedPush {
     }
 
     const logs = parseEntries(pushedLogSchema, request.logs);
-    const events = parseEntries(eventSchema, request.events);
-    return { ...request, logs, events, rejected };
+    const logRows = logs.flatMap((log) => (log.addedAt === undefined ? [] : [createLogRow(log, log.addedAt)]));
+    const eventRows = parseEntries(eventSchema, request.events).map(createEventRow);
+    return {
+        rows: [...logRows, ...eventRows],
+        logsWithoutAddedAt: logs.filter((log) => log.addedAt === undefined),
+        settings: request.settings,
+        resetAt: request.resetAt,
+        rejected,
+    };
 }
 
 /** Leaves out the entries that `resetAt` drops, so that a late upload cannot undo a reset. */
-export function createEntryRows({ logs, events }: ParsedPush, resetAt: number | null, now: number): EntryRow[] {
-    const logRows = logs.map((log): EntryRow => {
-        const addedAt = log.addedAt ?? inferAddedAt(log.reviewedAt, resetAt, now);
-        return { id: log.id, kind: 'review', addedAt, body: JSON.stringify(encodeLog({ ...log, addedAt })) };
-    });
-    const eventRows = events.map((event): EntryRow => {
-        return { id: event.id, kind: 'event', addedAt: event.addedAt, body: JSON.stringify(encodeEvent(event)) };
-    });
-    return [...logRows, ...eventRows].filter((row) => !isDroppedByReset(row, resetAt));
+export function selectRowsToStore(push: ParsedPush, resetAt: number | null, now: number): EntryRow[] {
+    const inferredRows = push.logsWithoutAddedAt.map((log) =>
+        createLogRow(log, inferAddedAt(log.reviewedAt, resetAt, now)),
+    );
+    return [...push.rows, ...inferredRows].filter((row) => !isDroppedByReset(row, resetAt));
 }
 
 /** The later `updatedAt` wins, and `stored` wins a tie. */
@@ -61,6 +68,14 @@ export function selectLatestSettings(
     pushed: VersionedSettings | null,
 ): VersionedSettings | null {
     return pushed && (!stored || pushed.updatedAt > stored.updatedAt) ? pushed : stored;
+}
+
+function createLogRow(log: PushedLog, addedAt: number): EntryRow {
+    return { id: log.id, kind: 'review', addedAt, body: JSON.stringify(encodeLog({ ...log, addedAt })) };
+}
+
+function createEventRow(event: z.output<typeof eventSchema>): EntryRow {
+    return { id: event.id, kind: 'event', addedAt: event.addedAt, body: JSON.stringify(encodeEvent(event)) };
 }
 
 function inferAddedAt(reviewedAt: number, resetAt: number | null, now: number): number {

@@ -6,7 +6,7 @@ import { SyncError } from '../../lib/sync/syncError';
 import type { SyncService } from '../../lib/sync/syncService';
 import { isDroppedByReset, selectLatestReset } from '../../lib/sync/syncState';
 import { generateCode } from '../../server/auth/secrets';
-import { createEntryRows, parsePush, selectLatestSettings } from '../../server/sync/pushRules';
+import { parsePush, selectLatestSettings, selectRowsToStore } from '../../server/sync/pushRules';
 import { createTestClock } from '../support/testClock';
 
 /**
@@ -89,7 +89,7 @@ function applyPush(account, request, now) {
     account.rows = account.rows.filter((row) => !isDroppedByReset(row, account.resetAt));
     account.settings = selectLatestSettings(account.settings, push.settings);
     const ids = new Set(account.rows.map((row) => row.id));
-    for (const row of createEntryRows(push, account.resetAt, now)) {
+    for (const row of selectRowsToStore(push, account.resetAt, now)) {
         if (!ids.has(row.id)) {
             ids.add(row.id);
             account.lastReceivedAt = Math.max(now, account.lastReceivedAt + 1);
