@@ -13,9 +13,11 @@ import type { ReportProgress } from './syncProgress';
 import { runSyncWrite, throwIfCancelled, type SyncRun } from './syncRun';
 import { SYNC_STATE_RECORD } from './syncState';
 
-/** The server stores one batch while the device prepares or acknowledges the other. */
-const CONCURRENT_PUSH_COUNT = 2;
-const MAX_BATCH_LENGTH = MAX_ENTRIES_PER_CALL / CONCURRENT_PUSH_COUNT;
+/** The server stores one batch while the device prepares or acknowledges the others. */
+const CONCURRENT_PUSH_COUNT = 4;
+
+/** About 350 kB of logs, which a slow mobile link uploads within the request timeout. */
+const MAX_BATCH_LENGTH = MAX_ENTRIES_PER_CALL / 2;
 
 interface Batch {
     ids: string[];
@@ -40,7 +42,9 @@ export async function pushChanges(
     if (hasLaterReset) {
         await sendPush(run, { logs: [], resetAt: encodeTimestamp(resetAt) });
     }
-    await pushOutbox(run, outbox, reportProgress);
+    if (outbox.length > 0) {
+        await pushOutbox(run, outbox, reportProgress);
+    }
     // Last and alone, so that settings that the server refuses hold back no review.
     if (hasLaterSettings) {
         await sendPush(run, { logs: [], settings: encodeSettings(settings) });
@@ -51,15 +55,21 @@ export async function pushChanges(
 async function pushOutbox(run: SyncRun, outbox: JournalEntry[], reportProgress: ReportProgress): Promise<void> {
     let offset = 0;
 
+    async function pushNextBatch(): Promise<void> {
+        const batch = createBatch(outbox.slice(offset, offset + MAX_BATCH_LENGTH));
+        offset += batch.ids.length;
+        await pushBatch(run, batch);
+        reportProgress(batch.ids.length);
+    }
+
     async function pushRemainingBatches(): Promise<void> {
         while (offset < outbox.length) {
-            const batch = createBatch(outbox.slice(offset, offset + MAX_BATCH_LENGTH));
-            offset += batch.ids.length;
-            await pushBatch(run, batch);
-            reportProgress(batch.ids.length);
+            await pushNextBatch();
         }
     }
 
+    // The first batch goes alone, so each attempt makes progress on a link that is too slow for several at once.
+    await pushNextBatch();
     const workers = createRange(CONCURRENT_PUSH_COUNT).map(pushRemainingBatches);
     // A failure is thrown only when every worker has ended, so that no push outlives its sync.
     await Promise.allSettled(workers);

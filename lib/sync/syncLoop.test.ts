@@ -110,7 +110,7 @@ describe('interruptions', () => {
         const { backend, phone } = await createSignedInDevices();
         const events = createRange(2 * MAX_ENTRIES_PER_CALL).map(() => createEvent(phone.store, 'note', {}));
         await appendEntries(phone, events);
-        failCall(backend, 'beforeCall', 1);
+        failCall(backend, 'beforeCall', 2);
         expect(await phone.sync()).toBe('unreachable');
         const outbox = await readEntriesWithStatus(phone.store, 'pending');
         expect(getSortedIds([...outbox, ...backend.accounts[0].rows])).toEqual(getSortedIds(events));
