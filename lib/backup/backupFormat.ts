@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { MAX_REPORT_NOTE_LENGTH, REPORT_REASONS, type CardReport } from '../reports/reports';
 import type { SyncedSettings } from '../settings/settings';
-import { pullResponseSchema } from '../sync/protocol/syncMessages';
+import { settingsSchema } from '../sync/protocol/syncMessages';
 import { timestampSchema } from '../sync/protocol/timestamp';
-import { eventSchema, logSchema } from '../sync/protocol/wireEntries';
+import { logSchema, nestedEventSchema, nestEventPayload } from '../sync/protocol/wireEntries';
 
 export const BACKUP_FORMAT = 'saltdeck-backup';
 export const BACKUP_VERSION = 1;
@@ -19,10 +19,10 @@ export const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version
 
 /** A file holds no `addedAt`: a restore assigns a new one, so that an earlier reset does not drop the entry. */
 export const backupLogSchema = logSchema.omit({ addedAt: true });
-export const backupEventSchema = eventSchema.omit({ addedAt: true });
+export const backupEventSchema = z.preprocess(nestEventPayload, nestedEventSchema.omit({ addedAt: true }));
 
 /** Strips every setting that belongs to the device. */
-export const backupSettingsSchema = pullResponseSchema.shape.settings.unwrap().omit({ updatedAt: true });
+export const backupSettingsSchema = settingsSchema.omit({ updatedAt: true });
 
 const reportSchema = z.object({
     id: z.guid(),

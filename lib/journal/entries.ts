@@ -36,6 +36,7 @@ export interface JournalEvent extends EntryBase {
     kind: 'event';
     type: string;
     at: number;
+    /** Its keys exclude `id`, `type`, `at` and `addedAt`, because the wire format merges it with them. */
     payload: Record<string, unknown>;
 }
 

@@ -72,7 +72,7 @@ function defineContractTests(getBackend) {
 
     test('a second device pulls logs and events of unknown types unchanged', async () => {
         const logs = createWireLogs(2);
-        const events = [createWireEvent({ type: 'future-type', payload: { text: 'é\u0000\ud800"\\', list: [{}] } })];
+        const events = [createWireEvent({ type: 'future-type', text: 'é\u0000\ud800"\\', list: [{}] })];
         await pushLogs({ logs, events });
         const page = await pullLogs(null, (await createCredentials(backend)).token);
         expect(page).toMatchObject({ logs, events, entryCount: 3, checksum: computeChecksum([...logs, ...events]) });
@@ -106,7 +106,7 @@ function defineContractTests(getBackend) {
 
     test('an invalid entry is rejected alone', async () => {
         const [validLog, invalidLog] = [createWireLog(), createWireLog({ grade: 5 })];
-        const oversizedEvent = createWireEvent({ payload: { text: 'x'.repeat(MAX_PAYLOAD_BYTES) } });
+        const oversizedEvent = createWireEvent({ text: 'x'.repeat(MAX_PAYLOAD_BYTES) });
         const { rejected } = await pushLogs({ logs: [invalidLog, null, validLog], events: [oversizedEvent] });
         expect(rejected).toEqual([
             { id: invalidLog.id, reason: expect.stringContaining('grade') },
@@ -129,7 +129,7 @@ function defineContractTests(getBackend) {
     });
 
     test('pages respect the byte limit', async () => {
-        const createLargeEvent = () => createWireEvent({ payload: { text: '€'.repeat(10_000) } });
+        const createLargeEvent = () => createWireEvent({ text: '€'.repeat(10_000) });
         await pushLogs({ events: Array.from({ length: 30 }, createLargeEvent) });
         await pushLogs({ events: Array.from({ length: 30 }, createLargeEvent) });
         const pages = await pullAllPages(backend.service, credentials.token);

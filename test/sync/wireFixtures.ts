@@ -41,7 +41,14 @@ export function createWireLogs(count: number) {
 
 export function createWireEvent(overrides = {}) {
     const payload = { cardId: 'password-spraying-in-logs', starred: true };
-    return { id: randomUUID(), type: 'star', at: formatTestTime(), addedAt: formatTestTime(), payload, ...overrides };
+    return {
+        id: randomUUID(),
+        type: 'star',
+        at: formatTestTime(),
+        addedAt: formatTestTime(),
+        ...payload,
+        ...overrides,
+    };
 }
 
 export function createWireSettings(overrides = {}) {

@@ -12,7 +12,7 @@ export interface VersionedSettings extends SyncedSettings {
 }
 
 /** Unknown keys are stripped, and with them the device's own `syncEnabled` and `onboarded`. */
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
     newPerDay: z.int().min(NEW_PER_DAY_RANGE.minimum).max(NEW_PER_DAY_RANGE.maximum),
     desiredRetention: retentionSchema,
     reminderEnabled: z.boolean(),

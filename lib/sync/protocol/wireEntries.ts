@@ -40,8 +40,8 @@ export const logSchema = z.object({
     durationMs: z.number().min(0).max(MAX_REVIEW_DURATION_MS).default(0),
 });
 
-/** `type` is open, so that the server and older apps forward the events of newer apps. */
-export const eventSchema = z.object({
+/** An event as the journal holds it. `type` is open, so that the server and older apps forward newer apps' events. */
+export const nestedEventSchema = z.object({
     id: z.guid(),
     type: nameSchema,
     at: timestampSchema,
@@ -49,8 +49,19 @@ export const eventSchema = z.object({
     payload: payloadSchema,
 });
 
+/** On the wire, the fields that an event's type needs sit beside the common ones. This moves them into `payload`. */
+export function nestEventPayload(wireEvent: unknown): unknown {
+    if (typeof wireEvent !== 'object' || wireEvent === null) {
+        return wireEvent;
+    }
+    const { id, type, at, addedAt, ...payload } = wireEvent as WireEvent;
+    return { id, type, at, addedAt, payload };
+}
+
+export const eventSchema = z.preprocess(nestEventPayload, nestedEventSchema);
+
 export type WireLog = z.input<typeof logSchema>;
-export type WireEvent = z.input<typeof eventSchema>;
+export type WireEvent = Omit<z.input<typeof nestedEventSchema>, 'payload'> & JournalEvent['payload'];
 
 export function encodeLog(log: Omit<ReviewLog, 'kind' | 'syncStatus'>): WireLog {
     return {
@@ -70,7 +81,7 @@ export function encodeLog(log: Omit<ReviewLog, 'kind' | 'syncStatus'>): WireLog 
 }
 
 export function encodeEvent({ id, type, at, addedAt, payload }: Omit<JournalEvent, 'kind' | 'syncStatus'>): WireEvent {
-    return { id, type, at: encodeTimestamp(at), addedAt: encodeTimestamp(addedAt), payload };
+    return { id, type, at: encodeTimestamp(at), addedAt: encodeTimestamp(addedAt), ...payload };
 }
 
 function isWithinDepth(value: unknown, remainingDepth: number): boolean {
