@@ -27,6 +27,8 @@ export interface EncodedChunk {
     rows: (LogRow | JournalEvent)[];
 }
 
+const internedCardIds = new Map<string, string>();
+
 export function encodeChunk(entries: readonly JournalEntry[]): EncodedChunk {
     const sharedFields: SharedFields[] = [];
     let previousReviewedAt = 0;
@@ -65,7 +67,7 @@ export function decodeChunk({ sharedFields, rows }: EncodedChunk): JournalEntry[
             id,
             addedAt: reviewedAt + msToAdded,
             syncStatus,
-            cardId,
+            cardId: internCardId(cardId),
             mode,
             grade,
             reviewedAt,
@@ -77,6 +79,13 @@ export function decodeChunk({ sharedFields, rows }: EncodedChunk): JournalEntry[
             durationMs,
         };
     });
+}
+
+/** One string per card rather than per log saves memory, and makes a scan by card id fast. */
+function internCardId(cardId: string): string {
+    const interned = internedCardIds.get(cardId) ?? cardId;
+    internedCardIds.set(interned, interned);
+    return interned;
 }
 
 /** Returns the index of the log's shared fields in `table`, appending them when absent. */

@@ -26,17 +26,25 @@ export function refoldEntries(
     history: readonly JournalEntry[],
     entries: readonly JournalEntry[],
 ): Progress {
-    const newLogs = entries.filter(isReviewLog);
-    const affectedCardIds = new Set(newLogs.filter((log) => isOutOfOrder(progress, log)).map((log) => log.cardId));
+    const outOfOrderLogs = entries.filter(isReviewLog).filter((log) => isOutOfOrder(progress, log));
+    const affectedCardIds = new Set([...outOfOrderLogs, ...findUndoneLogs(history, entries)].map((log) => log.cardId));
+    const affectedLogs = history.filter(
+        (entry): entry is ReviewLog => isReviewLog(entry) && affectedCardIds.has(entry.cardId),
+    );
+    return foldEntries(subtractCards(progress, affectedLogs), [...affectedLogs, ...entries]);
+}
+
+/** Searches from the end of `history`, where an undone log usually is. */
+function findUndoneLogs(history: readonly JournalEntry[], entries: readonly JournalEntry[]): ReviewLog[] {
     const { undoneLogIds } = foldEvents(EMPTY_PROGRESS, entries.filter(isJournalEvent));
-    const pastLogs = history.filter(isReviewLog);
-    for (const log of pastLogs) {
-        if (undoneLogIds.has(log.id)) {
-            affectedCardIds.add(log.cardId);
+    const logs: ReviewLog[] = [];
+    for (let index = history.length - 1; index >= 0 && logs.length < undoneLogIds.size; index--) {
+        const entry = history[index];
+        if (isReviewLog(entry) && undoneLogIds.has(entry.id)) {
+            logs.push(entry);
         }
     }
-    const affectedLogs = pastLogs.filter((log) => affectedCardIds.has(log.cardId));
-    return foldEntries(subtractCards(progress, affectedLogs), [...affectedLogs, ...entries]);
+    return logs;
 }
 
 function isOutOfOrder(progress: Progress, log: ReviewLog): boolean {
