@@ -1,10 +1,14 @@
 import { useEffect } from 'react';
 import type { LazyResource } from '../lib/util/lazyResource';
+import { useHasPainted } from './useHasPainted';
 
 /** Starts loading content that the next tap is likely to need. */
-export function usePreload(resource: LazyResource<unknown>): void {
+export function usePreload(resource: LazyResource<unknown> | null): void {
+    const hasPainted = useHasPainted();
     useEffect(() => {
-        // After a failure here, the screen that needs `resource` loads it again and reports the error.
-        resource.load().catch(resource.clearFailure);
-    }, [resource]);
+        if (hasPainted) {
+            // After a failure here, the screen that needs `resource` loads it again and reports the error.
+            resource?.load().catch(resource.clearFailure);
+        }
+    }, [hasPainted, resource]);
 }

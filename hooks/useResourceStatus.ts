@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { LazyResource } from '../lib/util/lazyResource';
+import { useHasPainted } from './useHasPainted';
 
 export interface ResourceStatus<Value> {
     /** Undefined until loaded. */
@@ -12,15 +13,16 @@ export interface ResourceStatus<Value> {
 export function useResourceStatus<Value>(resource: LazyResource<Value>): ResourceStatus<Value> {
     const [value, setValue] = useState(resource.getValue);
     const [hasFailed, setHasFailed] = useState(false);
+    const hasPainted = useHasPainted();
 
     useEffect(() => {
-        if (!hasFailed) {
+        if (hasPainted && !hasFailed) {
             resource.load().then(setValue, () => {
                 resource.clearFailure();
                 setHasFailed(true);
             });
         }
-    }, [resource, hasFailed]);
+    }, [resource, hasPainted, hasFailed]);
 
     return { value, hasFailed, retryLoad: () => setHasFailed(false) };
 }

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { useUserStore } from '../contexts/UserStoreContext';
 import type { Progress } from '../lib/journal/progress';
@@ -21,7 +22,16 @@ export function useProgress(): Progress {
 /** The current time, refreshed every few seconds and on return from the background. */
 export function useStudyTime(): StudyTime {
     const timeSource = getStudyTimeSource(useServices().clock);
-    return useFocusedStore(timeSource.subscribe, timeSource.getState);
+    const [time, setTime] = useState(timeSource.getState);
+    useFocusEffect(
+        useCallback(() => {
+            // A transition, so that the passing of time never delays a tap.
+            const refreshTime = (): void => startTransition(() => setTime(timeSource.getState()));
+            refreshTime();
+            return timeSource.subscribe(refreshTime);
+        }, [timeSource]),
+    );
+    return time;
 }
 
 export function useStudyData(): StudyData {

@@ -13,7 +13,7 @@ interface PagerProps {
     onFinish(): void;
 }
 
-/** Previous and Next, also on the P and N keys. The arrow keys stay free to scroll an exhibit. */
+/** Previous and Next, also on the P and N keys. */
 export function Pager({ position, pageCount, finishLabel, onMove, onFinish }: PagerProps): ReactElement {
     const showPrevious = position > 0 ? () => onMove(position - 1) : undefined;
     const showNext = position < pageCount - 1 ? () => onMove(position + 1) : undefined;

@@ -6,6 +6,7 @@ import { countDaysUntilExam } from '../../lib/exam/countdown';
 import { formatCount } from '../../lib/format/numbers';
 import { countStreakDays } from '../../lib/insights/streak';
 import { HomePlanPanels } from '../plan/HomePlanPanels';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Badge } from '../ui/Badge';
 import { PageTitle } from '../ui/PageTitle';
 import { Screen } from '../ui/Screen';
@@ -29,8 +30,10 @@ export function HomeScreen(): ReactElement {
                 }
             />
             <QueuePanel data={data} />
-            <HomePlanPanels data={data} />
-            <NeedsWorkGroup data={data} />
+            <AfterFirstPaint>
+                <HomePlanPanels data={data} />
+                <NeedsWorkGroup data={data} />
+            </AfterFirstPaint>
         </Screen>
     );
 }

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { CORNER, SPACE, type Tone } from '../../constants/theme';
-import { usePalette } from '../../contexts/PaletteContext';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, SPACE } from '../../constants/theme';
+import { useSurfaceColors } from '../../hooks/useSurfaceColors';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -25,7 +25,7 @@ interface AnswerOptionProps extends Omit<TouchableProps, 'children'> {
 
 /** An option that can still be chosen. */
 export function AnswerOption({ text, isSelected = false, leading, ...props }: AnswerOptionProps): ReactElement {
-    const colors = useOptionColors(isSelected ? 'accent' : undefined);
+    const colors = useSurfaceColors(isSelected ? 'accent' : undefined);
     return (
         <Touchable {...props} style={[styles.option, layout.row, colors]}>
             {leading}
@@ -46,7 +46,7 @@ interface ExplainedOptionProps {
 /** An option after the answer is locked, with the reason that it is right or wrong. */
 export function ExplainedOption({ text, note, verdict }: ExplainedOptionProps): ReactElement {
     const marker = verdict && VERDICTS[verdict];
-    const colors = useOptionColors(marker?.tone);
+    const colors = useSurfaceColors(marker?.tone);
     return (
         <View testID={verdict && `option-${verdict}`} style={[styles.option, layout.tightStack, colors]}>
             <View style={layout.row}>
@@ -62,13 +62,6 @@ export function ExplainedOption({ text, note, verdict }: ExplainedOptionProps): 
             <Text tone={marker ? undefined : 'neutral'}>{note}</Text>
         </View>
     );
-}
-
-function useOptionColors(tone: Tone | undefined): ViewStyle {
-    const palette = usePalette();
-    return tone
-        ? { backgroundColor: palette.tint[tone], borderColor: palette.foreground[tone] }
-        : { backgroundColor: palette.surface, borderColor: palette.hairline };
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { clearContentFailures } from '../../lib/content/contentSource';
+import { swipeableCardResource } from '../study/swipeableCardResource';
 import { Button } from '../ui/Button';
 import { StatusScreen } from '../ui/StatusScreen';
 import { Text } from '../ui/Text';
@@ -13,6 +14,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
 
     function handleRetry(): void {
         clearContentFailures(content);
+        swipeableCardResource.clearFailure();
         void retry();
     }
 

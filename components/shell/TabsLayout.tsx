@@ -1,8 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useMemo, type ReactElement } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { BottomBar } from './BottomBar';
+
+// On by default on phones. In a browser it takes hidden tabs out of the layout and the keyboard order.
+enableScreens();
 
 /** The five tabs. On a phone the bottom bar takes the bottom safe area. */
 export function TabsLayout(): ReactElement {

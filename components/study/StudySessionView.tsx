@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { useBank } from '../../hooks/useContent';
+import { useBank, useResource } from '../../hooks/useContent';
 import { useStudySession } from '../../hooks/useStudySession';
 import { getCard } from '../../lib/content/lookups';
 import { GRADES, type Grade } from '../../lib/scheduling/grade';
@@ -19,7 +19,7 @@ import { Flashcard } from './Flashcard';
 import { GradeBar, RevealButton } from './GradeBar';
 import { RemainingCounts } from './RemainingCounts';
 import { StudySummary } from './StudySummary';
-import { SwipeableCard } from './SwipeableCard';
+import { swipeableCardResource } from './swipeableCardResource';
 
 interface StudySessionViewProps {
     scope: StudyScope;
@@ -27,6 +27,7 @@ interface StudySessionViewProps {
 
 export function StudySessionView({ scope }: StudySessionViewProps): ReactElement {
     const bank = useBank();
+    const { SwipeableCard } = useResource(swipeableCardResource);
     const [{ cardId, isRevealed, remaining, logs, failedWrite }, session] = useStudySession(scope);
 
     function gradeCard(grade: Grade): void {
@@ -85,7 +86,7 @@ export function StudySessionView({ scope }: StudySessionViewProps): ReactElement
     return (
         <Screen scrolls={false} header={header} footer={footer}>
             <SwipeableCard
-                key={cardKey}
+                resetKey={cardKey}
                 isRevealed={isRevealed}
                 onReveal={session.revealAnswer}
                 onGrade={gradeCard}

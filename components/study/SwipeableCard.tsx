@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -13,6 +13,8 @@ import { layout } from '../ui/layout';
 const DRAG_SLOP = 12;
 
 interface SwipeableCardProps {
+    /** A new value starts the card at its top. That costs less than remounting the gestures for each card. */
+    resetKey: string;
     isRevealed: boolean;
     onReveal(): void;
     onGrade(grade: Grade): void;
@@ -22,7 +24,14 @@ interface SwipeableCardProps {
 }
 
 /** The card's surface. A tap or a swipe up reveals; then a swipe left grades Again and a swipe right Good. */
-export function SwipeableCard({ isRevealed, onReveal, onGrade, footer, children }: SwipeableCardProps): ReactElement {
+export function SwipeableCard({
+    resetKey,
+    isRevealed,
+    onReveal,
+    onGrade,
+    footer,
+    children,
+}: SwipeableCardProps): ReactElement {
     const { surface, hairline, foreground } = usePalette();
     const [viewportHeight, setViewportHeight] = useState(0);
     const [contentHeight, setContentHeight] = useState(0);
@@ -37,6 +46,15 @@ export function SwipeableCard({ isRevealed, onReveal, onGrade, footer, children 
             borderColor: Math.abs(offsetX.get()) > SWIPE_DISTANCE ? gradeColor : hairline,
         };
     });
+
+    const scrollRef = useRef<ScrollView>(null);
+    const scrollOffset = useRef(0);
+    useLayoutEffect(() => {
+        offsetX.set(0);
+        if (scrollOffset.current !== 0) {
+            scrollRef.current?.scrollTo({ y: 0, animated: false });
+        }
+    }, [offsetX, resetKey]);
 
     const tap = Gesture.Tap()
         .enabled(!isRevealed)
@@ -63,6 +81,9 @@ export function SwipeableCard({ isRevealed, onReveal, onGrade, footer, children 
         <GestureHandlerRootView style={layout.fill}>
             <Animated.View style={[styles.card, { backgroundColor: surface }, dragStyle]}>
                 <ScrollView
+                    ref={scrollRef}
+                    scrollEventThrottle={16}
+                    onScroll={(event) => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
                     testID="flashcard"
                     tabIndex={0}
                     contentContainerStyle={layout.grow}

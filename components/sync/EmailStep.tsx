@@ -23,9 +23,9 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
     const { isBusy, failure, runAction } = useSyncAction();
     const [text, setText] = useState(initialEmail);
     const [wasSubmitted, setWasSubmitted] = useState(false);
-    const email = client.parseEmail(text);
 
     function submitEmail(): void {
+        const email = client.parseEmail(text);
         setWasSubmitted(true);
         if (email !== null) {
             void runAction(async () => {
@@ -43,7 +43,9 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
                     label="Email address"
                     placeholder="name@example.com"
                     hint="Use the same address on every device."
-                    error={wasSubmitted && email === null ? 'Enter an address like name@example.com.' : undefined}
+                    error={
+                        wasSubmitted && !client.parseEmail(text) ? 'Enter an address like name@example.com.' : undefined
+                    }
                     value={text}
                     onChangeText={setText}
                     onSubmitEditing={submitEmail}

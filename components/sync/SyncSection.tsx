@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { Suspense, type ReactElement } from 'react';
+import { Suspense, useContext, type ReactElement } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
+import { SyncClientContext } from '../../contexts/SyncClientContext';
+import { usePreload } from '../../hooks/usePreload';
 import { useSetting } from '../../hooks/useRecord';
 import { useSaveSettings } from '../../hooks/useSave';
 import { useSignedInAccount } from '../../hooks/useSyncClient';
@@ -18,6 +20,7 @@ export function SyncSection(): ReactElement {
     const account = useSignedInAccount();
     const isOn = useSetting('syncEnabled') && account !== null;
     const saveSettings = useSaveSettings();
+    usePreload(useContext(SyncClientContext));
 
     if (!hasServer) {
         return (

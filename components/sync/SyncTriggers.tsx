@@ -1,13 +1,11 @@
-import { useSegments } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useToast } from '../../contexts/ToastContext';
 import { useUserStore } from '../../contexts/UserStoreContext';
+import { useIsInSession } from '../../hooks/useIsInSession';
 import { useSetting } from '../../hooks/useRecord';
 import type { SyncClient } from '../../lib/sync/syncClient';
 import type { NetworkMonitor } from '../../lib/sync/syncService';
-
-const SESSION_ROUTES = ['study', 'quiz', 'exam', 'exercise'];
 
 /** Collects a run of edits, such as taps on a stepper, into one sync. */
 const CHANGE_DEBOUNCE_MS = 1000;
@@ -21,7 +19,7 @@ interface SyncTriggersProps {
 export function SyncTriggers({ client, networkMonitor }: SyncTriggersProps): null {
     const store = useUserStore();
     const showToast = useToast();
-    const isInSession = SESSION_ROUTES.includes(useSegments()[0]);
+    const isInSession = useIsInSession();
     const progress = useSyncExternalStore(store.subscribe, store.getProgress);
     const settingsUpdatedAt = useSetting('updatedAt');
     const failure = useSyncExternalStore(client.activity.subscribe, () => client.activity.getState().failure);

@@ -1,4 +1,5 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useHasPainted } from '../../hooks/useHasPainted';
 
 interface AfterFirstPaintProps {
     children: ReactNode;
@@ -6,6 +7,5 @@ interface AfterFirstPaintProps {
 
 /** Mounts `children` in a background render, so that the screen opens sooner. For content below the fold. */
 export function AfterFirstPaint({ children }: AfterFirstPaintProps): ReactNode {
-    const isReady = useDeferredValue(true, false);
-    return isReady ? children : null;
+    return useHasPainted() ? children : null;
 }

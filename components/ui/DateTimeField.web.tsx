@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FONT_FAMILY } from '../../constants/fonts';
 import { CORNER, MIN_TOUCH_SIZE, SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
+import { AfterFirstPaint } from './AfterFirstPaint';
 import type { DateTimeFieldProps } from './DateTimeField';
 import { Text } from './Text';
 
@@ -23,23 +24,27 @@ export function DateTimeField({ label, mode, value, minimum, onChange }: DateTim
 
     return (
         <View style={styles.field}>
-            <input
-                required
-                type={mode}
-                aria-label={label}
-                aria-invalid={Boolean(draft?.error)}
-                value={draft?.text ?? value}
-                min={minimum}
-                max={mode === 'date' ? MAX_DATE : undefined}
-                onChange={handleChange}
-                onBlur={() => setDraft(draft?.error ? draft : null)}
-                style={{
-                    ...INPUT_STYLE,
-                    color: palette.text,
-                    background: palette.tint.neutral,
-                    colorScheme: palette.scheme,
-                }}
-            />
+            {/* A browser takes a while to build its first date input. */}
+            <AfterFirstPaint>
+                {' '}
+                <input
+                    required
+                    type={mode}
+                    aria-label={label}
+                    aria-invalid={Boolean(draft?.error)}
+                    value={draft?.text ?? value}
+                    min={minimum}
+                    max={mode === 'date' ? MAX_DATE : undefined}
+                    onChange={handleChange}
+                    onBlur={() => setDraft(draft?.error ? draft : null)}
+                    style={{
+                        ...INPUT_STYLE,
+                        color: palette.text,
+                        background: palette.tint.neutral,
+                        colorScheme: palette.scheme,
+                    }}
+                />
+            </AfterFirstPaint>
             {draft?.error ? (
                 <Text role="alert" variant="caption" tone="negative" style={styles.error}>
                     Not saved. {draft.error}
@@ -59,6 +64,6 @@ const INPUT_STYLE: CSSProperties = {
 };
 
 const styles = StyleSheet.create({
-    field: { gap: SPACE.xs },
+    field: { minHeight: MIN_TOUCH_SIZE, gap: SPACE.xs },
     error: { maxWidth: 150 },
 });

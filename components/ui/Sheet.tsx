@@ -1,17 +1,11 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
-import { SWIPE_DISTANCE, TRANSITION_MS } from '../../constants/motion';
 import { CORNER, MIN_TOUCH_SIZE, READING_WIDTH, SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { layout } from './layout';
 import { Text } from './Text';
-
-const ENTRY_OFFSET = 120;
-const SETTLE_TIMING = { duration: TRANSITION_MS, easing: Easing.out(Easing.cubic) };
 
 interface SheetProps {
     title: string;
@@ -23,18 +17,7 @@ interface SheetProps {
 /** A bottom sheet, open while it is mounted. iOS shows one at a time, so swap its content to go a level deeper. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     const palette = usePalette();
-    const offsetY = useSharedValue(ENTRY_OFFSET);
-    const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
-    useEffect(() => offsetY.set(withTiming(0, SETTLE_TIMING)), [offsetY]);
-
-    const pullDown = Gesture.Pan()
-        .onUpdate((event) => offsetY.set(Math.max(0, event.translationY)))
-        .onEnd((event) => {
-            offsetY.set(withTiming(0, SETTLE_TIMING));
-            if (event.translationY > SWIPE_DISTANCE) {
-                scheduleOnRN(onClose);
-            }
-        });
+    const { offsetY, panHandlers } = useSheetMotion(onClose);
 
     return (
         <Modal
@@ -45,8 +28,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             aria-label={title}
             onRequestClose={onClose}
         >
-            {/* A Modal is a native window of its own, with its own gesture root and safe area. */}
-            <GestureHandlerRootView style={[layout.fill, { backgroundColor: palette.backdrop }]}>
+            {/* A Modal is a native window of its own, with its own safe area. */}
+            <View style={[layout.fill, { backgroundColor: palette.backdrop }]}>
                 <SafeAreaProvider>
                     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
                         <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.backdrop} />
@@ -55,18 +38,16 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
                             style={[
                                 styles.sheet,
                                 { backgroundColor: palette.page, borderColor: palette.hairline },
-                                offsetStyle,
+                                { transform: [{ translateY: offsetY }] },
                             ]}
                         >
-                            <GestureDetector gesture={pullDown}>
-                                <View collapsable={false} style={styles.handle}>
-                                    <View style={[styles.grabber, { backgroundColor: palette.foreground.neutral }]} />
-                                    <Text variant="heading" headingLevel={2} centered>
-                                        {title}
-                                    </Text>
-                                </View>
-                            </GestureDetector>
-                            <ScrollView keyboardShouldPersistTaps="handled">
+                            <View testID="sheet-handle" {...panHandlers} style={styles.handle}>
+                                <View style={[styles.grabber, { backgroundColor: palette.foreground.neutral }]} />
+                                <Text variant="heading" headingLevel={2} centered selectable={false}>
+                                    {title}
+                                </Text>
+                            </View>
+                            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
                                 <SafeAreaView edges={['bottom']} style={styles.content}>
                                     {children}
                                 </SafeAreaView>
@@ -74,7 +55,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
                         </Animated.View>
                     </KeyboardAvoidingView>
                 </SafeAreaProvider>
-            </GestureHandlerRootView>
+            </View>
         </Modal>
     );
 }

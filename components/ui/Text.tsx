@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { FONT_FAMILY } from '../../constants/fonts';
-import type { Tone } from '../../constants/theme';
+import type { Palette, Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
+import { memoizeByIdentity } from '../../lib/util/memoize';
 
 export type TextVariant = keyof typeof textStyles;
 
@@ -15,16 +16,21 @@ interface TextProps extends NativeTextProps {
     headingLevel?: 1 | 2 | 3;
 }
 
+/** Shared style objects resolve faster than a new one for each piece of text. */
+const getColorStyles = memoizeByIdentity(({ text, foreground }: Palette) => {
+    const entries = Object.entries({ main: text, ...foreground }).map(([name, color]) => [name, { color }] as const);
+    return StyleSheet.create(Object.fromEntries(entries));
+});
+
 /** All text in the app. */
 export function Text({ variant = 'body', tone, centered, headingLevel, style, ...props }: TextProps): ReactElement {
-    const palette = usePalette();
-    const color = tone ? palette.foreground[tone] : palette.text;
+    const colorStyle = getColorStyles(usePalette())[tone ?? 'main'];
     const headingProps = headingLevel && { role: 'heading' as const, 'aria-level': headingLevel };
     return (
         <NativeText
             {...headingProps}
             {...props}
-            style={[textStyles[variant], centered && styles.centered, { color }, style]}
+            style={[textStyles[variant], centered && styles.centered, colorStyle, style]}
         />
     );
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactElement } from 'react';
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -8,14 +8,24 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a role, a full-size target, and pressed and disabled looks. */
 export function Touchable({ role = 'button', disabled, style, ...props }: TouchableProps): ReactElement {
+    const keyProps = role !== 'button' && Platform.OS === 'web' && { onKeyDown: clickOnSpace };
     return (
         <Pressable
+            {...keyProps}
             role={role}
             disabled={disabled}
             {...props}
             style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
         />
     );
+}
+
+/** react-native-web presses only buttons on Space, but a radio, checkbox, switch or tab must respond too. */
+function clickOnSpace(event: KeyboardEvent<HTMLElement>): void {
+    if (event.key === ' ' && !event.repeat) {
+        event.preventDefault();
+        event.currentTarget.click();
+    }
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
+/** `value` is an integer. The first call of `toLocaleString` would load locale data during start-up. */
 export function formatNumber(value: number): string {
-    return value.toLocaleString('en-US');
+    return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** Returns "1 card" or "1,200 cards". */

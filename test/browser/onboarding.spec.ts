@@ -54,6 +54,12 @@ test('an exam date in the past is refused with a message', async ({ page }) => {
     await expect(page.getByRole('alert')).toContainText('Not saved');
 });
 
+test('Space toggles the reminder switch', async ({ page }) => {
+    await openSetupStep(page);
+    await page.getByRole('switch').press('Space');
+    await expect(page.getByRole('switch')).not.toBeChecked();
+});
+
 test('a typed address leads to onboarding first', async ({ page }) => {
     await page.goto('/study');
     await expect(getHeading(page, 'Remember it on exam day')).toBeVisible();

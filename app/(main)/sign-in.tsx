@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { SignInScreen } from '../components/sync/SignInScreen';
-import { SyncGate } from '../components/sync/SyncGate';
+import { SignInScreen } from '../../components/sync/SignInScreen';
+import { SyncGate } from '../../components/sync/SyncGate';
 
 export default function SignInRoute(): ReactElement {
     return (

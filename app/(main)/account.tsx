@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { AccountScreen } from '../components/sync/AccountScreen';
-import { SyncGate } from '../components/sync/SyncGate';
+import { AccountScreen } from '../../components/sync/AccountScreen';
+import { SyncGate } from '../../components/sync/SyncGate';
 
 export default function AccountRoute(): ReactElement {
     return (
