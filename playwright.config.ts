@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './scripts/chromium';
 
 export default defineConfig({
-    testDir: 'test/browser',
+    projects: [
+        { name: 'browser', testDir: 'test/browser' },
+        { name: 'release', testDir: 'test/release', fullyParallel: false },
+    ],
     testMatch: '**/*.spec.ts',
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),

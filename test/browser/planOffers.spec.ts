@@ -1,4 +1,3 @@
-import { getUnlockedCards } from '../../lib/purchase/locks';
 import { EASY } from '../../lib/scheduling/grade';
 import { getNewCardOrder } from '../../lib/study/newCardOrder';
 import { DAY_MS } from '../../lib/util/time';
