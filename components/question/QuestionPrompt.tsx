@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 import type { QuestionText } from '../../lib/content/types';
 import { Text } from '../ui/Text';
 import { Exhibit } from './Exhibit';
@@ -7,16 +8,17 @@ interface QuestionPromptProps {
     question: QuestionText;
     /** In a session the prompt is the screen's main heading. */
     headingLevel?: 1 | 2 | 3;
+    exhibitStyle?: ViewStyle;
 }
 
 /** The prompt and exhibit of a card, exam question or exercise. */
-export function QuestionPrompt({ question, headingLevel = 1 }: QuestionPromptProps): ReactElement {
+export function QuestionPrompt({ question, headingLevel = 1, exhibitStyle }: QuestionPromptProps): ReactElement {
     return (
         <>
             <Text variant="prompt" headingLevel={headingLevel} testID="prompt">
                 {question.prompt}
             </Text>
-            {question.exhibit !== undefined && <Exhibit text={question.exhibit} />}
+            {question.exhibit !== undefined && <Exhibit text={question.exhibit} style={exhibitStyle} />}
         </>
     );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CARD_STATE_LABELS } from '../../constants/labels';
+import { SPACE } from '../../constants/theme';
 import { useCatalog } from '../../hooks/useContent';
 import { useProgress } from '../../hooks/useStudyData';
 import { getObjective } from '../../lib/content/lookups';
@@ -31,7 +32,7 @@ export function Flashcard({ card, isRevealed }: FlashcardProps): ReactElement {
                 </Text>
                 <Badge {...CARD_STATE_LABELS[stateName]} />
             </View>
-            <QuestionPrompt question={card} />
+            <QuestionPrompt question={card} exhibitStyle={styles.exhibit} />
             {isRevealed && (
                 <>
                     <Divider />
@@ -45,3 +46,8 @@ export function Flashcard({ card, isRevealed }: FlashcardProps): ReactElement {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    // Reaches into the card's padding, which leaves room for longer lines.
+    exhibit: { marginHorizontal: -SPACE.sm },
+});

@@ -27,7 +27,7 @@ export function TitleBar({
     return (
         <View style={styles.bar}>
             <IconButton icon={isBack ? ArrowLeft : X} label={isBack ? 'Back' : 'Close'} onPress={onDismiss} />
-            <Text variant="title" headingLevel={1} style={layout.fill}>
+            <Text variant="title" headingLevel={1} maxFontSizeMultiplier={1.5} style={layout.fill}>
                 {title}
             </Text>
             {trailing}
