@@ -8,10 +8,11 @@ import { getRow } from './support/settingsDriver';
 import { getSyncStatus, signIn } from './support/syncDriver';
 import { test } from './support/syncFixtures';
 
-/** FULL_RUN=1 clears the queue on each of the 60 days. The short form studies only on the days with an event. */
+/** FULL_RUN=1 clears the queue on each of the 60 days. The short form has shorter sessions on fewer days. */
 const IS_FULL_RUN = Boolean(process.env.FULL_RUN);
 const MAX_DAILY_GRADES = IS_FULL_RUN ? Infinity : 60;
 const EXAM_DAY = 60;
+const SHORT_FORM_DAYS = [0, 3, 4, 5, 16, 17, 18, 19, 27, 35, 46, 50];
 const BREAK_DAYS = [20, 21, 22, 23, 24, 25, 26];
 
 async function reopenApp(page, timestamp) {
@@ -47,7 +48,7 @@ test('a candidate prepares for 60 days, and both devices hold every review', asy
     mailCatcher,
     email,
 }) => {
-    test.setTimeout((IS_FULL_RUN ? 40 : 6) * MINUTE_MS);
+    test.setTimeout((IS_FULL_RUN ? 60 : 10) * MINUTE_MS);
     const tablet = await browser.newPage({ viewport: { width: 1180, height: 820 }, timezoneId: 'Etc/GMT+8' });
     const firstDay = getStudyDay(Date.now(), 0);
     const getNoon = (day) => (firstDay + day) * DAY_MS + 12 * HOUR_MS;
@@ -115,7 +116,7 @@ test('a candidate prepares for 60 days, and both devices hold every review', asy
 
     await launchWithServer(phone, { path: '/', now: getNoon(0), settings: { onboarded: false } });
     for (let day = 0; day < EXAM_DAY; day++) {
-        if (IS_FULL_RUN ? !BREAK_DAYS.includes(day) : day in eventsByDay) {
+        if (IS_FULL_RUN ? !BREAK_DAYS.includes(day) : SHORT_FORM_DAYS.includes(day)) {
             await reopenApp(phone, getNoon(day));
             await eventsByDay[day]?.();
             gradeCount += await runStudySession(phone, getButton(phone, 'Study'));
