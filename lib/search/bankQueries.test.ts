@@ -57,3 +57,8 @@ test('no query lists a card twice', () => {
         }),
     );
 });
+
+test('"cert" finds certificates, although CERT is an acronym', () => {
+    const { items } = index.findMatches('cert').cards;
+    expect(items.filter((card) => card.prompt.includes('certificate')).length).toBeGreaterThan(10);
+});

@@ -3,14 +3,17 @@ import { createRange } from '../util/collections';
 import type { Word } from './tokenizer';
 
 const MIN_PREFIX_LENGTH = 2;
+/** MAC is not the start of "machine", but CERT usually is the start of "certificate". */
+const MIN_ACRONYM_PREFIX_LENGTH = 4;
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
 const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 
-/** Finds `word` whole or as a prefix, singular or plural. A term of `acronyms` is taken whole: MAC is not "machine". */
+/** Finds `word` whole or as a prefix, singular or plural. A term of `acronyms` is never a plural. */
 export function findWordMatches(engine: MiniSearch, word: Word, acronyms: ReadonlySet<string>): SearchResult[] {
     const term = word.join('');
     const spellings = acronyms.has(term) ? [term] : [...new Set([term, removePluralSuffix(term)])];
-    const prefix = (spelling: string): boolean => spelling.length >= MIN_PREFIX_LENGTH && !acronyms.has(spelling);
+    const prefix = (spelling: string): boolean =>
+        spelling.length >= (acronyms.has(spelling) ? MIN_ACRONYM_PREFIX_LENGTH : MIN_PREFIX_LENGTH);
     const matches = engine.search({ queries: spellings }, { prefix });
     if (word.length === 1) {
         return matches;
