@@ -1,5 +1,5 @@
 import Flame from 'lucide-react-native/icons/flame';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStudyData } from '../../hooks/useStudyData';
 import { countDaysUntilExam } from '../../lib/exam/countdown';
@@ -13,7 +13,7 @@ import { Screen } from '../ui/Screen';
 import { NeedsWorkGroup } from './NeedsWorkGroup';
 import { QueuePanel } from './QueuePanel';
 
-export function HomeScreen(): ReactElement {
+export const HomeScreen = memo(function HomeScreen(): ReactElement {
     const data = useStudyData();
     const streak = formatCount(countStreakDays(data.progress, data.time.today), 'day');
     const daysUntilExam = countDaysUntilExam(data.settings.examDate, data.time.today);
@@ -36,7 +36,7 @@ export function HomeScreen(): ReactElement {
             </AfterFirstPaint>
         </Screen>
     );
-}
+});
 
 function describeCountdown(daysUntilExam: number): string {
     if (daysUntilExam < 0) {

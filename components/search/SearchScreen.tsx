@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useSearchResults } from '../../hooks/useSearchResults';
 import { NO_FILTERS } from '../../lib/search/cardFilters';
 import { isBlankQuery } from '../../lib/search/query';
@@ -12,7 +12,7 @@ import { GlossaryResults } from './GlossaryResults';
 import { SearchField } from './SearchField';
 import { SEARCH_SCOPES, type SearchScope } from './searchScopes';
 
-export function SearchScreen(): ReactElement {
+export const SearchScreen = memo(function SearchScreen(): ReactElement {
     const [query, setQuery] = useState('');
     const [scope, setScope] = useState<SearchScope>('cards');
     const [filters, setFilters] = useState(NO_FILTERS);
@@ -49,4 +49,4 @@ export function SearchScreen(): ReactElement {
             {results && scope === 'glossary' && <GlossaryResults results={results} onChangeScope={setScope} />}
         </Screen>
     );
-}
+});

@@ -1,1 +1,11 @@
-export { DomainsScreen as default } from '../../../components/domains/DomainsScreen';
+import type { ReactElement } from 'react';
+import { DomainsScreen } from '../../../components/domains/DomainsScreen';
+import { WhileTabSelected } from '../../../components/shell/WhileTabSelected';
+
+export default function DomainsRoute(): ReactElement {
+    return (
+        <WhileTabSelected>
+            <DomainsScreen />
+        </WhileTabSelected>
+    );
+}

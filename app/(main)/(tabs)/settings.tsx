@@ -1,1 +1,11 @@
-export { SettingsScreen as default } from '../../../components/settings/SettingsScreen';
+import type { ReactElement } from 'react';
+import { SettingsScreen } from '../../../components/settings/SettingsScreen';
+import { WhileTabSelected } from '../../../components/shell/WhileTabSelected';
+
+export default function SettingsRoute(): ReactElement {
+    return (
+        <WhileTabSelected>
+            <SettingsScreen />
+        </WhileTabSelected>
+    );
+}
