@@ -1,5 +1,6 @@
 import { readValue, writeValue } from '../storage/checksummedValue';
 import type { KeyValueStore } from '../storage/keyValueStore';
+import { yieldToEventLoop } from '../util/async';
 import { sumBy } from '../util/math';
 import { decodeChunk, encodeChunk, type EncodedChunk } from './chunkCodec';
 import type { JournalEntry } from './entries';
@@ -44,6 +45,14 @@ export class ChunkedJournal {
             entries.push(...(await this.readChunk(chunkIndex)));
         }
         return entries;
+    }
+
+    /** Fills the cache, leaving `pauseMs` between chunks for taps to finish in. */
+    async preloadChunks(pauseMs: number): Promise<void> {
+        for (const chunkIndex of this.chunkIndexes.filter((index) => !this.chunkCache.has(index))) {
+            await this.readChunk(chunkIndex);
+            await yieldToEventLoop(pauseMs);
+        }
     }
 
     /** Returns null when `position` is not in the journal. */

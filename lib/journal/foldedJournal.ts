@@ -8,6 +8,8 @@ import { readSnapshot, SNAPSHOT_KEY_PREFIX, writeSnapshot } from './snapshot';
 /** Start-up folds fewer than this many entries on top of the snapshot. */
 const SNAPSHOT_INTERVAL_ENTRIES = 100;
 
+const PRELOAD_PAUSE_MS = 30;
+
 /** The fields of an entry that may change after it is saved. Progress depends on neither. */
 export type SyncFields = Partial<Pick<JournalEntry, 'addedAt' | 'syncStatus'>>;
 
@@ -37,6 +39,10 @@ export class FoldedJournal {
 
     readEntries(): Promise<JournalEntry[]> {
         return this.chunks.readEntries();
+    }
+
+    preloadEntries(): Promise<void> {
+        return this.chunks.preloadChunks(PRELOAD_PAUSE_MS);
     }
 
     async appendEntries(entries: readonly JournalEntry[]): Promise<void> {

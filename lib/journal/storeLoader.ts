@@ -53,7 +53,7 @@ export function createStoreLoader(dependencies: StoreDependencies & { storageLoc
         preloadHistory: async () => {
             const status = getStatus();
             if (status.name === 'ready') {
-                await status.store.readEntries().catch((error: unknown) => setStatus({ name: 'failed', error }));
+                await status.store.preloadEntries().catch((error: unknown) => setStatus({ name: 'failed', error }));
             }
         },
     };

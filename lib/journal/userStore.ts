@@ -33,6 +33,8 @@ export interface UserStore extends StoreDependencies {
     getRecord<Value>(definition: RecordDefinition<Value>): Value;
     /** The whole journal in the order it was saved. The first call reads it from storage; later calls are cheap. */
     readEntries(): Promise<JournalEntry[]>;
+    /** Does the first `readEntries` call's work ahead of time, at a pace that leaves room for input. */
+    preloadEntries(): Promise<void>;
     /** Runs `task` alone in the write queue, then notifies subscribers. A nested call would deadlock. */
     runWrite<Result>(task: (writer: StoreWriter) => Promise<Result>): Promise<Result>;
     subscribe(listener: () => void): () => void;
@@ -85,6 +87,7 @@ export async function openUserStore({ storage, clock, createId }: StoreDependenc
         getRecord: <Value>({ key, defaultValue }: RecordDefinition<Value>) =>
             records.has(key) ? (records.get(key) as Value) : defaultValue,
         readEntries: () => journal.readEntries(),
+        preloadEntries: () => journal.preloadEntries(),
         runWrite: (task) =>
             enqueueTask(() => task(writer)).finally(() => {
                 changes.updateState({ revision: changes.getState().revision + 1 });

@@ -11,6 +11,6 @@ export function createTaskQueue(): EnqueueTask {
 }
 
 /** Lets input and rendering run between slices of long work. Phones have no workers. */
-export function yieldToEventLoop(): Promise<void> {
-    return new Promise((resolve) => setTimeout(resolve, 0));
+export function yieldToEventLoop(delayMs = 0): Promise<void> {
+    return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
