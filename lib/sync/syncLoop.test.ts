@@ -7,6 +7,7 @@ import { createEvent } from '../journal/actions';
 import { quarantineValue } from '../journal/quarantine';
 import { EASY } from '../scheduling/grade';
 import { updateSettings } from '../settings/settings';
+import { yieldToEventLoop } from '../util/async';
 import { createRange } from '../util/collections';
 import { HOUR_MS, MINUTE_MS } from '../util/time';
 import { countOutbox, readEntriesWithStatus } from './outbox';
@@ -15,6 +16,15 @@ import { SYNC_STATE_RECORD } from './syncState';
 
 function appendEntries({ store }, entries) {
     return store.runWrite((writer) => writer.appendEntries(entries));
+}
+
+function createEvents({ store }, count, payload = {}) {
+    return createRange(count).map(() => createEvent(store, 'note', payload));
+}
+
+function failCall(backend, hookName, stepIndex) {
+    let callIndex = 0;
+    backend[hookName] = () => callIndex++ === stepIndex && throwUnreachable();
 }
 
 describe('merging', () => {
@@ -77,11 +87,6 @@ describe('merging', () => {
 });
 
 describe('interruptions', () => {
-    function failCall(backend, hookName, stepIndex) {
-        let callIndex = 0;
-        backend[hookName] = () => callIndex++ === stepIndex && throwUnreachable();
-    }
-
     test.each([
         ['a lost request', ({ backend }, stepIndex) => failCall(backend, 'beforeCall', stepIndex)],
         ['a lost reply', ({ backend }, stepIndex) => failCall(backend, 'afterCall', stepIndex)],
@@ -108,7 +113,7 @@ describe('interruptions', () => {
 
     test('when one of several concurrent pushes is lost, only its entries stay in the outbox', async () => {
         const { backend, phone } = await createSignedInDevices();
-        const events = createRange(2 * MAX_ENTRIES_PER_CALL).map(() => createEvent(phone.store, 'note', {}));
+        const events = createEvents(phone, 2 * MAX_ENTRIES_PER_CALL);
         await appendEntries(phone, events);
         failCall(backend, 'beforeCall', 2);
         expect(await phone.sync()).toBe('unreachable');
@@ -173,7 +178,7 @@ describe('limits', () => {
 
     test('an outbox of several megabytes of non-ASCII text is split by its size in bytes', async () => {
         const { phone, tablet } = await createSignedInDevices();
-        const events = createRange(80).map(() => createEvent(phone.store, 'note', { text: '€'.repeat(10_000) }));
+        const events = createEvents(phone, 80, { text: '€'.repeat(10_000) });
         await appendEntries(phone, events);
         await syncInOrder(phone, tablet);
         expect(await tablet.readEntryIds()).toEqual(getSortedIds(events));
@@ -181,14 +186,22 @@ describe('limits', () => {
 
     test('a download of several pages reports its progress', async () => {
         const { phone, tablet } = await createSignedInDevices();
-        await appendEntries(
-            phone,
-            createRange(2.5 * MAX_ENTRIES_PER_CALL).map(() => createEvent(phone.store, 'note', {})),
-        );
+        await appendEntries(phone, createEvents(phone, 2.5 * MAX_ENTRIES_PER_CALL));
         await phone.sync();
         const ratios = [];
         tablet.client.activity.subscribe(() => ratios.push(tablet.client.activity.getState().progressRatio));
         await tablet.sync();
         expect(ratios).toEqual([null, 0.4, 0.8, 1, null]);
+    });
+
+    test('a download that fails while a page is being saved reports no progress afterwards', async () => {
+        const { backend, phone, tablet } = await createSignedInDevices();
+        await appendEntries(phone, createEvents(phone, 2.5 * MAX_ENTRIES_PER_CALL));
+        await phone.sync();
+        failCall(backend, 'beforeCall', 2);
+
+        await tablet.sync();
+        await tablet.store.runWrite(() => yieldToEventLoop());
+        expect(tablet.client.activity.getState()).toMatchObject({ failure: 'unreachable', progressRatio: null });
     });
 });

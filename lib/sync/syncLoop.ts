@@ -58,7 +58,10 @@ async function pullPagesAfter(
 
     let page = await fetchPage(run, savedPage.nextSince);
     while (page.hasMore) {
-        const [, nextPage] = await Promise.all([saveAndReport(page), fetchPage(run, page.nextSince)]);
+        const steps = [saveAndReport(page), fetchPage(run, page.nextSince)] as const;
+        // A failure is thrown only when both steps have ended, so that no save outlives its sync.
+        await Promise.allSettled(steps);
+        const [, nextPage] = await Promise.all(steps);
         page = nextPage;
     }
     await saveAndReport(page);
