@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createReviewState } from '../../test/support/planFixtures';
 import { createTestClock } from '../../test/support/testClock';
 import { AGAIN, GOOD } from '../scheduling/grade';
 import { getStudyTime } from '../scheduling/studyDay';
@@ -14,6 +15,15 @@ test.each([
     [-DAY_MS, 'Overdue by 1 day'],
 ])('a due time %d ms away reads "%s"', (offsetMs, expectedText) => {
     expect(describeDue({ due: time.now + offsetMs }, time)).toBe(expectedText);
+});
+
+test.each([
+    [2, 'Due in 2 days'],
+    [0, 'Due now'],
+    [-1, 'Overdue by 1 day'],
+])('after DST ends, a review card due in %d days reads "%s"', (dueInDays, expectedText) => {
+    const winterTime = { ...time, utcOffsetMinutes: -60 };
+    expect(describeDue(createReviewState({ reviewedDaysAgo: 10, dueInDays }), winterTime)).toBe(expectedText);
 });
 
 test.each([

@@ -3,16 +3,22 @@ import { formatTimeUntil } from '../format/durations';
 import { formatCount } from '../format/numbers';
 import { AGAIN } from '../scheduling/grade';
 import { getRetrievabilityAt, type CardState } from '../scheduling/scheduler';
-import { formatStudyDay, getStudyDay, type StudyTime } from '../scheduling/studyDay';
+import { formatStudyDay, getStudyDay, getStudyDayStart, type StudyTime } from '../scheduling/studyDay';
 import { MINUTE_MS } from '../util/time';
 
 /** Returns "Due in 4 days", "Due now" or "Overdue by 3 days". */
-export function describeDue({ due }: CardState, time: StudyTime): string {
-    if (due > time.now) {
-        return `Due ${formatTimeUntil(due, time)}`;
+export function describeDue(cardState: CardState, time: StudyTime): string {
+    const displayedDue = getDisplayedDue(cardState, time.utcOffsetMinutes);
+    if (cardState.due > time.now) {
+        return `Due ${formatTimeUntil(displayedDue, time)}`;
     }
-    const overdueDays = time.today - getStudyDay(due, time.utcOffsetMinutes);
+    const overdueDays = time.today - getStudyDay(displayedDue, time.utcOffsetMinutes);
     return overdueDays > 0 ? `Overdue by ${formatCount(overdueDays, 'day')}` : 'Due now';
+}
+
+/** A review card's `due` is 04:00 in its last log's UTC offset. After DST ends, that is in the study day before. */
+function getDisplayedDue({ state, due, lastStudyDay, scheduledDays }: CardState, utcOffsetMinutes: number): number {
+    return state === 'review' ? Math.max(due, getStudyDayStart(lastStudyDay + scheduledDays, utcOffsetMinutes)) : due;
 }
 
 /** A review card is due on a day; a card in a step is due at a time. */
