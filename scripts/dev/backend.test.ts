@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
 import { createHttpSyncService } from '../../lib/sync/httpSyncService';
 import { createTestDatabase } from '../../test/sync/testDatabase';
@@ -26,4 +28,18 @@ test('an unavailable database is reported in one line', async () => {
     await expect(startDevBackend({ ...LISTEN_ENVIRONMENT, DATABASE_URL: database.url }, () => {})).rejects.toThrow(
         /^PostgreSQL is unavailable .*DATABASE_URL$/,
     );
+});
+
+test('a port in use leaves no database connection open', async () => {
+    const database = await createTestDatabase();
+    onTestFinished(database.drop);
+    const otherServer = createServer().listen(0, LISTEN_ENVIRONMENT.HOST);
+    onTestFinished(() => void otherServer.close());
+    await once(otherServer, 'listening');
+    const environment = { ...LISTEN_ENVIRONMENT, PORT: String(otherServer.address().port), DATABASE_URL: database.url };
+
+    await expect(startDevBackend(environment, () => {})).rejects.toThrow('EADDRINUSE');
+    const connectionsQuery = `SELECT FROM pg_stat_activity
+        WHERE datname = current_database() AND application_name = 'saltdeck-server'`;
+    await expect.poll(() => database.query(connectionsQuery), { timeout: 4000 }).toEqual([]);
 });

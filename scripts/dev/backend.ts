@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import { startMailCatcher } from '../../dev/mailCatcher';
 import { createApp } from '../../server/app';
 import { parseConfig } from '../../server/config';
@@ -17,12 +18,19 @@ export interface DevBackend {
     close(): Promise<void>;
 }
 
-/** Starts the real server and the mail catcher, in this process. When it rejects, nothing is left listening. */
+/** Starts the real server and the mail catcher, in this process. When it rejects, nothing is left open. */
 export async function startDevBackend(
     environment: Record<string, string | undefined>,
     onCode: (email: string, code: string) => void,
 ): Promise<DevBackend> {
     const mailCatcher = await startMailCatcher(onCode);
+    let app: FastifyInstance | undefined;
+
+    async function closeBackend(): Promise<void> {
+        await app?.close();
+        await mailCatcher.close();
+    }
+
     try {
         const config = parseConfig({ ...DEFAULT_ENVIRONMENT, ...environment, SMTP_URL: mailCatcher.smtpUrl });
         await createDatabaseIfMissing(config.DATABASE_URL).catch((cause: NodeJS.ErrnoException) => {
@@ -30,11 +38,11 @@ export async function startDevBackend(
             throw new Error(`PostgreSQL is unavailable (${reason}); start it or set DATABASE_URL`, { cause });
         });
         const mailer = createSmtpMailer(config.SMTP_URL, config.MAIL_FROM);
-        const app = await createApp({ config, mailer, getTime: Date.now });
+        app = await createApp({ config, mailer, getTime: Date.now });
         const url = await app.listen({ host: config.HOST, port: config.PORT });
-        return { port: Number(new URL(url).port), close: () => app.close().then(mailCatcher.close) };
+        return { port: Number(new URL(url).port), close: closeBackend };
     } catch (error) {
-        await mailCatcher.close();
+        await closeBackend();
         throw error;
     }
 }
