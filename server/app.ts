@@ -5,20 +5,18 @@ import { fastifyRateLimit } from '@fastify/rate-limit';
 import { fastify, type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { MAX_BODY_BYTES } from '../lib/sync/protocol/limits';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../lib/util/time';
-import { deleteExpiredTokens } from './auth/accounts';
-import { deleteExpiredCodes } from './auth/codes';
-import { verifyAuthSecret } from './auth/secrets';
+import { startCleanup } from './auth/cleanup';
 import { registerAccountRoutes, registerSignInRoutes, requireAuthentication } from './auth/routes';
+import { verifyAuthSecret } from './auth/secrets';
 import type { Config } from './config';
 import type { ServerContext } from './context';
 import { createPool, migrateDatabase } from './database';
 import { HttpError } from './httpError';
 import { registerSyncRoutes } from './sync/routes';
 
-/** Per client address. A first sync of 100,000 reviews makes about 100 requests. */
+/** Per client address. A first upload of 100,000 reviews makes about 150 requests. */
 const MAX_REQUESTS_PER_MINUTE = 1200;
 const REQUEST_READ_TIMEOUT_MS = 30 * SECOND_MS;
-const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** A smaller response fits TCP's initial window, so compressing it would cost CPU and save no round trip. */
 const MIN_COMPRESSED_BYTES = 12_000;
@@ -112,18 +110,4 @@ function sendError(error: FastifyError | HttpError, request: FastifyRequest, rep
     // Only the stack is logged: a database error's other fields can quote a row.
     request.log.error({ stack: error.stack }, 'Request failed');
     return reply.code(500).send({ error: 'server-error', message: 'The server could not complete the request' });
-}
-
-/** Deletes expired codes and tokens now, and then periodically until `app` closes. */
-async function startCleanup(app: FastifyInstance, context: ServerContext): Promise<void> {
-    async function deleteExpiredRows(): Promise<void> {
-        await deleteExpiredCodes(context);
-        await deleteExpiredTokens(context);
-    }
-
-    await deleteExpiredRows();
-    const timer = setInterval(() => {
-        deleteExpiredRows().catch((error: Error) => app.log.warn(`Deleting expired rows failed: ${error.message}`));
-    }, CLEANUP_INTERVAL_MS);
-    app.addHook('onClose', async () => clearInterval(timer));
 }
