@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { groupBy } from '../../lib/util/collections';
 import { scoreGuessers } from './guessers';
 import { filterByDomain, type CardSource, type QuestionSource, type Sources } from './sources';
 
@@ -37,9 +38,9 @@ export function tabulateCardsByDomain({ cards, domains }: Sources): FigureTable 
 }
 
 export function tabulateCardsByFile({ cards }: Sources): FigureTable {
-    const files = [...new Set(cards.map(({ file }) => file))];
+    const cardsByFile = groupBy(cards, ({ file }) => file);
     const groups = Object.fromEntries(
-        files.map((file) => [path.basename(file, '.yaml'), cards.filter((card) => card.file === file)]),
+        [...cardsByFile].map(([file, fileCards]) => [path.basename(file, '.yaml'), fileCards]),
     );
     return createTable({ ...groups, together: cards }, measureCards);
 }

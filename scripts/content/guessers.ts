@@ -1,4 +1,5 @@
-import type { ChoiceSource, QuestionSource } from './sources';
+import { sumBy } from '../../lib/util/math';
+import { listChoiceOptions, type ChoiceSource, type QuestionSource } from './sources';
 import { extractKeywords } from './text/words';
 
 /** A strategy that needs no knowledge of the subject: it picks the option that it rates highest. */
@@ -26,7 +27,7 @@ const GUESSERS: Guesser[] = [
 ];
 
 function getSuccessProbability(guesser: Guesser, question: ChoiceSource): number {
-    const options = [question.answer, ...question.wrong.map(({ option }) => option)];
+    const options = listChoiceOptions(question);
     const ratings = options.map((option, index) =>
         guesser.rateOption(option, options.toSpliced(index, 1), question.prompt),
     );
@@ -44,7 +45,7 @@ export function scoreGuessers(questions: QuestionSource[]): GuesserScore[] {
         return [];
     }
     return GUESSERS.map((guesser) => {
-        const expectedCorrect = choices.reduce((sum, question) => sum + getSuccessProbability(guesser, question), 0);
+        const expectedCorrect = sumBy(choices, (question) => getSuccessProbability(guesser, question));
         return { name: guesser.name, percent: Math.round((1000 * expectedCorrect) / choices.length) / 10 };
     });
 }

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Domain, ExamInfo, Objective } from '../../lib/content/types';
 import type { acronymCardSchema, cardSchema } from './schemas/cards';
 import type { primerSchema, sheetSchema } from './schemas/guides';
-import type { exerciseSchema, formItemSchema } from './schemas/items';
+import type { blankSchema, exerciseSchema, formItemSchema } from './schemas/items';
 import type { glossaryEntrySchema } from './schemas/syllabus';
 
 export type InFile<Value> = Value & { file: string };
@@ -18,6 +18,7 @@ export type ExerciseSource = InFile<z.output<typeof exerciseSchema>>;
 export type QuestionSource = ItemSource;
 export type QuestionOfType<Type extends QuestionSource['type']> = Extract<QuestionSource, { type: Type }>;
 export type ChoiceSource = QuestionOfType<'choice'>;
+type BlankSource = z.output<typeof blankSchema>;
 export type FormSource = InFile<{ id: string; title: string; free: boolean; items: ItemSource[] }>;
 export type PrimerSource = InFile<z.output<typeof primerSchema>> & { objective: string };
 export type SheetSource = InFile<z.output<typeof sheetSchema>> & { id: string };
@@ -44,6 +45,15 @@ export interface Sources {
 
 export function listQuestions(sources: Sources): QuestionSource[] {
     return [...sources.cards, ...sources.forms.flatMap((form) => form.items), ...sources.exercises];
+}
+
+/** The answer first, then the wrong options. */
+export function listChoiceOptions({ answer, wrong }: ChoiceSource): string[] {
+    return [answer, ...wrong.map(({ option }) => option)];
+}
+
+export function listBlanks({ rows }: QuestionOfType<'table'>): BlankSource[] {
+    return rows.flatMap(({ cells }) => cells).filter((cell) => typeof cell !== 'string');
 }
 
 export function getDomainId(objectiveId: string): string {

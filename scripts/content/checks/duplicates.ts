@@ -3,7 +3,7 @@ import { listQuestions, type QuestionSource, type Sources } from '../sources';
 import { listBodyTexts, listNotes } from '../text/sourceText';
 import { findSimilarPairs } from '../text/similarity';
 
-const NEAR_REPEAT_SIMILARITY = 0.8;
+const NEAR_DUPLICATE_SIMILARITY = 0.8;
 /** Two prompts with one answer test the same thing at a lower overlap. */
 const SAME_ANSWER_SIMILARITY = 0.6;
 
@@ -50,10 +50,10 @@ function haveSameAnswer(first: QuestionSource, second: QuestionSource): boolean 
     );
 }
 
-function checkNearRepeats(questions: QuestionSource[]): Problem[] {
+function checkNearDuplicates(questions: QuestionSource[]): Problem[] {
     return findSimilarPairs(questions, getComparisonText, SAME_ANSWER_SIMILARITY)
         .filter(
-            ({ first, second, similarity }) => similarity >= NEAR_REPEAT_SIMILARITY || haveSameAnswer(first, second),
+            ({ first, second, similarity }) => similarity >= NEAR_DUPLICATE_SIMILARITY || haveSameAnswer(first, second),
         )
         .flatMap(({ first, second, similarity }) =>
             reportConflict(first, second, `prompt shares ${Math.round(100 * similarity)}% of its keywords with`),
@@ -65,6 +65,6 @@ export function checkDuplicates(sources: Sources): Problem[] {
     return [
         ...checkUniqueValues(questions, 'id', ({ id }) => [id]),
         ...checkUniqueValues(questions, 'note', listNotes),
-        ...checkNearRepeats(questions),
+        ...checkNearDuplicates(questions),
     ];
 }

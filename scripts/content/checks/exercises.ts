@@ -2,6 +2,7 @@ import { createProblems, type Problem } from '../problems';
 import { getExercisesFile } from '../sourcePaths';
 import {
     getDomainId,
+    listBlanks,
     listQuestions,
     type ExerciseSource,
     type ItemSource,
@@ -37,11 +38,12 @@ function findOrderFaults({ steps }: QuestionOfType<'order'>): string[] {
         .map(({ text }) => `step "${text}" reveals its position`);
 }
 
-function findTableFaults({ columns, rows }: QuestionOfType<'table'>): string[] {
+function findTableFaults(table: QuestionOfType<'table'>): string[] {
+    const { columns, rows } = table;
     const faults = rows
         .filter(({ cells }) => cells.length !== columns.length)
         .map(({ label, cells }) => `row "${label}" has ${cells.length} cells; expected ${columns.length}`);
-    const blankCount = rows.flatMap(({ cells }) => cells).filter((cell) => typeof cell !== 'string').length;
+    const blankCount = listBlanks(table).length;
     if (blankCount < MIN_BLANK_COUNT || blankCount > MAX_BLANK_COUNT) {
         faults.push(`has ${blankCount} blanks; expected ${MIN_BLANK_COUNT} to ${MAX_BLANK_COUNT}`);
     }

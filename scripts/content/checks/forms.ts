@@ -1,3 +1,4 @@
+import { sumBy } from '../../../lib/util/math';
 import { FREE_FORM_ITEM_COUNT, getOpeningExerciseCount } from '../formLayout';
 import { createProblems, type Problem } from '../problems';
 import { filterByDomain, type FormSource, type ItemSource, type Sources } from '../sources';
@@ -19,7 +20,7 @@ function getItemIdPrefix(form: FormSource): string {
 function findCountFaults(form: FormSource, { domains, exam }: Sources): string[] {
     const expectedTotal = form.free ? FREE_FORM_ITEM_COUNT : exam.questionCount;
     const eligibleDomains = domains.filter((domain) => domain.free || !form.free);
-    const totalWeight = eligibleDomains.reduce((sum, { weight }) => sum + weight, 0);
+    const totalWeight = sumBy(eligibleDomains, ({ weight }) => weight);
 
     const faults =
         form.items.length === expectedTotal ? [] : [`has ${form.items.length} valid items; expected ${expectedTotal}`];

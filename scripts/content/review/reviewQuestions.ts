@@ -1,5 +1,5 @@
 import { shuffleByKey } from '../shuffleByKey';
-import type { QuestionOfType, QuestionSource } from '../sources';
+import { listChoiceOptions, type QuestionOfType, type QuestionSource } from '../sources';
 
 interface Presentation {
     /** What the editor sees under the prompt. It must not reveal the key. */
@@ -26,8 +26,9 @@ function getKey(options: string[], answers: string[]): string {
     return answers.map((answer) => getLetter(options.indexOf(answer))).join('');
 }
 
-function presentChoice({ answer, wrong }: QuestionOfType<'choice'>, shuffleKey: string): Presentation {
-    const options = shuffleByKey([answer, ...wrong.map(({ option }) => option)], shuffleKey);
+function presentChoice(question: QuestionOfType<'choice'>, shuffleKey: string): Presentation {
+    const { answer } = question;
+    const options = shuffleByKey(listChoiceOptions(question), shuffleKey);
     return { optionLines: formatOptions(options), key: getKey(options, [answer]), answerText: answer };
 }
 

@@ -49,7 +49,7 @@ const orderSchema = itemSchema.extend({
         .max(7),
 });
 
-const blankSchema = z.strictObject({
+export const blankSchema = z.strictObject({
     answer: labelSchema,
     wrong: z.array(labelSchema).min(1).max(4),
     note: noteSchema,

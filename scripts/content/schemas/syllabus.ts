@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { sumBy } from '../../../lib/util/math';
 import { createTextSchema, flagSchema, idSchema, objectiveIdSchema, textSchema } from './fields';
 
 const domainSchema = z.strictObject({
@@ -21,7 +22,7 @@ export const manifestSchema = z.strictObject({
     }),
     domains: z
         .array(domainSchema)
-        .refine((domains) => domains.reduce((sum, { weight }) => sum + weight, 0) === 100, 'weights must sum to 100'),
+        .refine((domains) => sumBy(domains, ({ weight }) => weight) === 100, 'weights must sum to 100'),
     forms: z.array(idSchema),
     sheets: z.array(idSchema),
 });

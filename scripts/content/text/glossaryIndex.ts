@@ -1,4 +1,5 @@
 import type { GlossarySource } from '../sources';
+import { splitWords } from './words';
 
 /** Maps an ambiguous acronym to the expansion that a question means. */
 export type Senses = Partial<Record<string, string>>;
@@ -13,7 +14,6 @@ export interface GlossaryIndex {
     listExpansions(acronym: string): string[];
 }
 
-const WORD = /[\p{L}\p{N}]+/gu;
 /** A plural ("VPNs", "OSes") or a version ("SNMPv3", "SNMPv2c"). */
 const SUFFIX = '(?:e?s|v\\d+[a-z]?)?';
 
@@ -60,7 +60,7 @@ export function createGlossaryIndex(glossary: GlossarySource[], nonAcronyms: str
     }
 
     function findUndefinedAcronyms(texts: string[]): string[] {
-        const unknownWords = texts.join('\n').replace(knownSpelling, ' ').match(WORD) ?? [];
+        const unknownWords = splitWords(texts.join('\n').replace(knownSpelling, ' '));
         return [...new Set(unknownWords.filter(isAcronymLike))];
     }
 

@@ -1,10 +1,10 @@
-import type { PrimerSource, QuestionSource, SheetSource } from '../sources';
+import { listBlanks, listChoiceOptions, type PrimerSource, type QuestionSource, type SheetSource } from '../sources';
 
 /** The lists that a candidate chooses from. The values of one list must differ. */
 export function listOptionGroups(question: QuestionSource): string[][] {
     switch (question.type) {
         case 'choice':
-            return [[question.answer, ...question.wrong.map(({ option }) => option)]];
+            return [listChoiceOptions(question)];
         case 'select':
             return [question.options.map(({ text }) => text)];
         case 'match':
@@ -12,9 +12,7 @@ export function listOptionGroups(question: QuestionSource): string[][] {
         case 'order':
             return [question.steps.map(({ text }) => text)];
         case 'table':
-            return question.rows
-                .flatMap((row) => row.cells.filter((cell) => typeof cell !== 'string'))
-                .map((blank) => [blank.answer, ...blank.wrong]);
+            return listBlanks(question).map((blank) => [blank.answer, ...blank.wrong]);
     }
 }
 
@@ -42,9 +40,7 @@ export function listNotes(question: QuestionSource): string[] {
         case 'order':
             return question.steps.map(({ note }) => note);
         case 'table':
-            return question.rows
-                .flatMap((row) => row.cells.filter((cell) => typeof cell !== 'string'))
-                .map(({ note }) => note);
+            return listBlanks(question).map(({ note }) => note);
     }
 }
 

@@ -5,10 +5,14 @@ const STOP_WORDS = new Set(
 const ABBREVIATION = /\b(?:e\.g|i\.e|a\.m|p\.m|U\.S|vs|Rev|Inc|Dr|Mr|Ms)\./g;
 const SENTENCE_BOUNDARY = /(?<=[^.\s][.!?])\s+(?=[A-Z])/;
 
+/** The runs of letters and digits in `text`. */
+export function splitWords(text: string): string[] {
+    return text.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
 /** The distinct lowercase words of `text`, without stop words. */
 export function extractKeywords(text: string): Set<string> {
-    const words = text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
-    return new Set(words.filter((word) => !STOP_WORDS.has(word)));
+    return new Set(splitWords(text.toLowerCase()).filter((word) => !STOP_WORDS.has(word)));
 }
 
 export function countWords(text: string): number {
