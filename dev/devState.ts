@@ -6,6 +6,8 @@ import type { LocalStoreState } from './localPurchaseService';
 
 interface DevState extends LocalStoreState {
     clockOffsetMs: number;
+    /** Browser tests set this to their own server's address. It overrides the one that `npm run dev` sets. */
+    syncUrl?: string;
 }
 
 /** Apart from the app's data, so that a purchase outlives a reinstall and Restore can be tried. */

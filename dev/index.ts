@@ -13,8 +13,7 @@ import { createLocalPurchaseService } from './localPurchaseService';
 const services = Platform.OS === 'web' ? createBrowserServices() : createNativeServices();
 const createSyncServices = Platform.OS === 'web' ? createBrowserSyncServices : createNativeSyncServices;
 
-// `npm run dev` sets the variable. Browser tests put their own server's address in the dev state.
-const { syncUrl } = { syncUrl: process.env.EXPO_PUBLIC_SYNC_URL, ...devState.getState() };
+const syncUrl = devState.getState().syncUrl ?? process.env.EXPO_PUBLIC_SYNC_URL;
 
 startApp(
     {
