@@ -9,7 +9,8 @@ import { HOUR_MS, SECOND_MS } from '../lib/util/time';
 import { createSeededUuid } from './seededUuid';
 
 const NEW_CARDS_PER_DAY = 20;
-const FIRST_SIGHT_RECALL = 0.6;
+const FIRST_PASS_RATE = 0.6;
+const DESIRED_RETENTION = 0.9;
 
 interface SampleHistoryOptions {
     cards: readonly CardSummary[];
@@ -36,7 +37,7 @@ export function generateSampleHistory({ cards, reviewCount, time, seed }: Sample
         for (let index = 0; index < dailyCount; index++) {
             const cardId = queue[index % queue.length].id;
             const previous = cardStates.get(cardId);
-            const grade = drawGrade(previous ? getRetrievabilityAt(previous, reviewedAt) : FIRST_SIGHT_RECALL, random);
+            const grade = drawGrade(previous ? getRetrievabilityAt(previous, reviewedAt) : FIRST_PASS_RATE, random);
             const durationMs = Math.round((previous && grade !== AGAIN ? 8 : 20) * (0.5 + random()) * SECOND_MS);
             reviewedAt += durationMs;
             const next = scheduleReview(previous, {
@@ -44,7 +45,7 @@ export function generateSampleHistory({ cards, reviewCount, time, seed }: Sample
                 grade,
                 reviewedAt,
                 utcOffsetMinutes,
-                desiredRetention: 0.9,
+                desiredRetention: DESIRED_RETENTION,
             });
             cardStates.set(cardId, next);
             logs.push({
@@ -59,7 +60,7 @@ export function generateSampleHistory({ cards, reviewCount, time, seed }: Sample
                 elapsedDays: countElapsedDays(previous, next.lastStudyDay),
                 scheduledDays: next.scheduledDays,
                 deviceId,
-                desiredRetention: 0.9,
+                desiredRetention: DESIRED_RETENTION,
                 utcOffsetMinutes,
                 durationMs,
             });
