@@ -1,4 +1,4 @@
-contentVersion: 1
+contentVersion: 2
 
 exam:
   name: Security+
