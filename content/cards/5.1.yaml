@@ -228,7 +228,8 @@
       note: By then, missing protections are already baked into the design.
     - option: Testing and acceptance
       note: This verifies security, and flaws first found here force expensive rework.
-  source: NIST SP 800-53 Rev. 5, SA-3
+  source: NIST SP 800-39, section 2.5
+  version: 2
 
 - id: sdlc-policy-uniform-gates
   topic: Policies > Software development lifecycle (SDLC)
@@ -401,7 +402,7 @@
       note: That gives the steps for replacing a key, whichever algorithm is in use.
     - option: Data retention schedule
       note: That fixes how long the records may be stored.
-  source: NIST SP 800-53 Rev. 5, SC-13
+  version: 2
 
 - id: encryption-standard-key-management
   topic: Standards > Encryption
@@ -448,7 +449,8 @@
       note: That label is reserved for routine work approved in advance.
     - option: A formal policy exception
       note: Using the emergency path complies with the policy.
-  source: NIST SP 800-128, section 2.3.9
+  source: NIST SP 800-128, section 3.3.2
+  version: 2
 
 - id: change-procedure-standard-change
   topic: Procedures > Change management
@@ -586,7 +588,7 @@
       note: That applies to federal agencies' information systems.
     - option: CCPA
       note: That gives California residents rights over their personal information.
-  source: NIST SP 800-12 Rev. 1, section 1.5
+  version: 2
 
 - id: legal-review-of-monitoring-policy
   topic: External considerations > Legal
@@ -875,7 +877,8 @@
       note: An outside payroll service follows instructions and cannot approve new uses.
     - option: Subject
       note: Employees have rights over their own records but do not rule on access to the database.
-  source: NIST SP 800-12 Rev. 1, section 3.4
+  source: NIST SP 800-37 Rev. 2, Appendix D
+  version: 2
 
 - id: system-owner-lifecycle
   topic: Roles and responsibilities for systems and data > Owners

@@ -73,7 +73,8 @@
       note: That is a hazard of continuous tooling.
     - option: The work is hard to plan and budget for
       note: A fixed date makes it the simplest kind to plan.
-  source: NIST SP 800-30 Rev. 1, section 3.4
+  source: NIST SP 800-30 Rev. 1, section 2.2
+  version: 2
 
 - id: one-time-assessment-migration
   topic: Risk assessment > One-time
@@ -563,7 +564,8 @@
       note: That is evidence that an intrusion has already happened.
     - option: Single loss expectancy
       note: That is a fixed estimate of cost and signals no trend.
-  source: NIST CSF 2.0, GV.OV-03
+  source: NIST SP 800-221, section 5.1.2
+  version: 2
 
 - id: kri-breached-threshold
   topic: Risk register > Key risk indicators
@@ -957,7 +959,8 @@
       note: That works out the size of each individual risk.
     - option: Risk framing
       note: That sets the assumptions and constraints at the outset.
-  source: NIST CSF 2.0, GV.OV-03
+  source: NIST SP 800-221, section 3.1.1
+  version: 2
 
 - id: risk-report-for-board
   topic: Risk reporting

@@ -72,7 +72,8 @@
       note: In-house staff usually know the environment better than outsiders do.
     - option: They describe controls without testing them
       note: Auditors sample evidence to see whether controls work.
-  source: NIST SP 800-53 Rev. 5, CA-2(1)
+  source: NIST SP 800-115, section 6.4.1
+  version: 2
 
 - id: vendor-evidence-of-self-checks
   topic: Vendor assessment > Evidence of internal audits
@@ -87,7 +88,7 @@
       note: That would only repeat the claim more formally.
     - option: Last year's external penetration test results
       note: One test by outsiders does not show a quarterly in-house routine.
-  source: NIST CSF 2.0, GV.SC-07
+  version: 2
 
 - id: cloud-vendor-independent-report
   topic: Vendor assessment > Independent assessments
@@ -217,7 +218,8 @@
       note: Those show that it can survive an outage, which is different from staying solvent.
     - option: Staff background checks
       note: Those speak to employees' trustworthiness rather than the firm's prospects.
-  source: NIST SP 800-161 Rev. 1, section 3.1.1
+  source: NIST SP 800-161 Rev. 1, Appendix E
+  version: 2
 
 - id: conflict-manager-spouse-bidder
   topic: Vendor selection > Conflict of interest
@@ -586,7 +588,8 @@
       note: Those are costly, need permission and reveal little about internal practice.
     - option: Source code reviews
       note: Few suppliers would allow one, and many write no software.
-  source: NIST SP 800-161 Rev. 1, section 3.1.1
+  source: NIST SP 800-161 Rev. 1, section 3.1.2
+  version: 2
 
 - id: questionnaire-self-reported
   topic: Questionnaires
@@ -616,7 +619,7 @@
       note: The answer may well be true, and the vendor has not been asked to prove it.
     - option: Try signing in as an administrator
       note: That would be unauthorized testing of someone else's system.
-  source: NIST CSF 2.0, GV.SC-07
+  version: 2
 
 - id: rules-of-engagement-purpose
   topic: Rules of engagement
@@ -673,7 +676,7 @@
 - id: roe-emergency-contact-purpose
   topic: Rules of engagement
   kind: concept
-  prompt: Which part of the rules of engagement lets a client get a penetration test halted quickly if production starts to fail?
+  prompt: Which part of the rules of engagement lets a client reach the testers quickly to halt a penetration test if production starts to fail?
   answer: The emergency contact list
   explanation: Each side names someone who can be reached throughout the test. The same channel lets defenders check whether suspicious activity is the testers or a real attacker.
   wrong:
@@ -684,3 +687,4 @@
     - option: The list of banned techniques
       note: That rules out known dangers, but a permitted technique can still cause an outage.
   source: NIST SP 800-115, Appendix B
+  version: 2

@@ -269,7 +269,8 @@
       note: Employees know the business better than visitors do.
     - option: A transfer of liability for violations
       note: The organization stays responsible whoever does the checking.
-  source: NIST SP 800-53 Rev. 5, CA-2(1)
+  source: NIST SP 800-115, section 6.4.1
+  version: 2
 
 - id: dpo-monitors-compliance
   topic: Compliance monitoring > Internal and external
@@ -315,7 +316,7 @@
       note: That automates releases and does not itself define any rules.
     - option: Log aggregation
       note: That gathers records of what has already happened.
-  source: NIST SP 800-215, section 5.1.2
+  version: 2
 
 - id: ccpa-state-privacy-law
   topic: Privacy > Legal implications > Local/regional

@@ -59,7 +59,7 @@
       note: The regulator has not arrived yet.
     - option: Independent third-party audit
       note: These reviewers are the company's employees.
-  source: NIST SP 800-175B Rev. 1, section 5.4.9
+  version: 2
 
 - id: audit-evidence-over-assertion
   topic: Internal > Compliance
@@ -536,7 +536,8 @@
       note: That queries live hosts for details.
     - option: Physical reconnaissance
       note: That means observing the premises in person.
-  source: MITRE ATT&CK T1593
+  source: NIST CSRC Glossary, "Passive Security Testing" (SP 800-115)
+  version: 2
 
 - id: passive-recon-certificate-logs
   topic: Penetration testing > Reconnaissance > Passive
@@ -551,7 +552,8 @@
       note: Every handshake would touch a client host.
     - option: Certificate revocation lists
       note: Those hold the serial numbers of revoked certificates, without hostnames.
-  source: MITRE ATT&CK T1596.003
+  source: NIST CSRC Glossary, "Certificate Transparency" (SP 1800-16B)
+  version: 2
 
 - id: active-recon-scan-output
   topic: Penetration testing > Reconnaissance > Active

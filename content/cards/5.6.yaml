@@ -192,7 +192,7 @@
       note: The need would remain, so they would find another workaround.
     - option: Have them sign the acceptable use policy again
       note: Another signature does not get the files to clients.
-  source: NIST SP 800-124 Rev. 2, section 3.1.13
+  version: 2
 
 - id: unexpected-behavior-breaks-pattern
   topic: Anomalous behavior recognition > Unexpected
@@ -223,7 +223,7 @@
       note: The stolen password would stay valid and nobody would know.
     - option: Reinstall the authenticator app
       note: The app is working properly; the sign-in attempts are the problem.
-  source: MITRE ATT&CK T1621
+  version: 2
 
 - id: unintentional-autocomplete-leak
   topic: Anomalous behavior recognition > Unintentional
@@ -359,7 +359,7 @@
       note: Malware can install without a network and call out once the laptop reconnects.
     - option: Throw it away unopened
       note: Nobody would learn that the site may be targeted or look for other drives.
-  source: NIST SP 800-53 Rev. 5, MP-7
+  version: 2
 
 - id: untrusted-cable-data-blocker
   topic: User guidance and training > Removable media and cables
@@ -591,7 +591,8 @@
       note: The relapse would simply come in winter.
     - option: Replace the course with a policy sign-off
       note: A signature teaches less than the course does.
-  source: NIST SP 800-53 Rev. 5, AT-2
+  source: NIST SP 800-50 Rev. 1, section 2.7.1
+  version: 2
 
 - id: awareness-gamification
   topic: Execution
