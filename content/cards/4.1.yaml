@@ -176,7 +176,8 @@
       note: That locks boot options, not changes made inside the OS.
     - option: Requiring MFA at sign-in
       note: That verifies who signs in and leaves their rights as they were.
-  source: NIST SP 800-53 Rev. 5, AC-6
+  source: NIST SP 800-83 Rev. 1, section 3.3
+  version: 2
 
 - id: switch-port-security-mac-flooding
   topic: Hardening targets > Switches
@@ -1033,7 +1034,8 @@
       note: Signed code remains readable, and licensing is separate.
     - option: That it has no malware and is fully patched
       note: An old, vulnerable version keeps its valid signature.
-  source: NIST SP 800-53 Rev. 5, CM-14
+  source: MITRE ATT&CK T1553.002
+  version: 2
 
 - id: stolen-code-signing-key
   topic: Application security > Code signing

@@ -255,7 +255,8 @@
       note: Nothing can be written to a drive that is not detected.
     - option: Crypto-erase it
       note: The data was never encrypted, so there is no key to destroy.
-  source: NIST SP 800-88 Rev. 1, section 2.5
+  source: NIST SP 800-88 Rev. 1, section 5
+  version: 2
 
 - id: certificate-of-destruction-proof
   topic: Disposal/decommissioning > Certification

@@ -393,7 +393,8 @@
       note: It matters, but an attacker needs an inside foothold and an exploit first.
     - option: Public blog
       note: It is exposed, but the flaw is only medium and has no known exploit.
-  source: NIST SP 800-40 Rev. 4, section 2.3.1
+  source: NIST SP 800-40 Rev. 4, sections 3.2 and 3.3
+  version: 2
 
 - id: cvss-rates-severity
   topic: Analysis > Common Vulnerability Scoring System (CVSS)
@@ -587,7 +588,8 @@
       note: Before any response, both firms start from the same risk.
     - option: Attack vector
       note: How a flaw is reached belongs to the flaw, and the flaws are the same.
-  source: NIST SP 800-30 Rev. 1, section 3.1
+  source: NIST SP 800-39, section 2.3.3
+  version: 2
 
 - id: patch-pilot-group-first
   topic: Vulnerability response and remediation > Patching
@@ -731,7 +733,7 @@
       note: The VLAN and the IPS rule fill that role.
     - option: A risk owner's approval
       note: The director responsible for the lab signed it.
-  source: NIST SP 800-40 Rev. 4, section 3.5.5
+  version: 2
 
 - id: rescan-before-closing-ticket
   topic: Validation of remediation > Rescanning

@@ -1113,7 +1113,7 @@
       note: That accepts outgoing messages from the domain's own users.
     - option: IMAP server
       note: That lets users read mail that has already been delivered.
-  source: NIST SP 800-53 Rev. 5, SI-8
+  version: 2
 
 - id: gateway-rewrites-links
   topic: Email security > Gateway

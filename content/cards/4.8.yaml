@@ -173,7 +173,7 @@
       note: The restored files would be encrypted again.
     - option: Start a full antivirus scan of the workstation
       note: Encryption would continue while the scan ran.
-  source: NIST SP 800-61 Rev. 2, section 3.3.1
+  version: 2
 
 - id: ir-contain-critical-server
   topic: Process > Containment
@@ -188,7 +188,8 @@
       note: That is a later step and takes the service down.
     - option: Capture its traffic until tonight
       note: Watching alone lets patient data keep leaving.
-  source: NIST SP 800-61 Rev. 2, section 3.3.1
+  source: NIST SP 800-83 Rev. 1, section 4.3
+  version: 2
 
 - id: eradication-removes-persistence
   topic: Process > Eradication
@@ -257,7 +258,7 @@
       note: It comes second, since it needs the directory itself.
     - option: The email system
       note: The store does not depend on it, so it can wait until last.
-  source: NIST SP 800-34 Rev. 1, section 4.3.1
+  version: 2
 
 - id: ir-lessons-learned-meeting
   topic: Process > Lessons learned
