@@ -174,8 +174,9 @@
       note: A pre-shared secret is not issued or revoked through a PKI.
     - option: A static IP address
       note: Any machine can be configured to claim a given address.
-  source: NIST SP 800-53 Rev. 5, IA-3
+  source: NIST SP 800-77 Rev. 1, section 3.3.1
   senses: { MAC: Media Access Control }
+  version: 2
 
 - id: why-authorization-models-scale
   topic: Authentication, Authorization, and Accounting (AAA) > Authorization models
@@ -242,7 +243,7 @@
       note: Testers find exploitable paths, not unmet clauses of a standard.
     - option: Root cause analysis
       note: That explains why a particular failure happened.
-  source: NIST CSRC Glossary, "gap analysis" (SP 800-50r1)
+  version: 2
 
 - id: adaptive-identity-signals
   topic: Zero Trust > Control Plane > Adaptive identity
@@ -433,7 +434,8 @@
       note: A valid token reflects conditions that no longer hold.
     - option: Ask for the password again and continue
       note: A correct password does not make the laptop clean.
-  source: NIST SP 800-207, section 3
+  source: NIST SP 800-207, section 2.1
+  version: 2
 
 - id: implicit-trust-zone-defined
   topic: Zero Trust > Data Plane > Implicit trust zones
@@ -632,7 +634,8 @@
       note: A guard can inspect it, but it opens no doors and creates no entry record.
     - option: A high-security key
       note: It is harder to copy, but it logs nothing and cannot be disabled remotely.
-  source: NIST SP 800-53 Rev. 5, PE-2
+  source: NIST SP 800-82 Rev. 3, section 2.3.6
+  version: 2
 
 - id: lighting-dark-parking-lot
   topic: Physical security > Lighting
@@ -720,7 +723,8 @@
       note: That is a bait document and not a machine.
     - option: Honeytoken
       note: That is a planted piece of data, such as a fake credential.
-  source: NIST SP 800-53 Rev. 5, SC-26
+  source: NIST SP 800-94, section 8.3.4
+  version: 2
 
 - id: honeypot-few-false-positives
   topic: Deception and disruption technology > Honeypot
@@ -766,7 +770,7 @@
       note: A bait document shows only that somebody opened it.
     - option: DNS sinkhole
       note: A sinkhole redirects lookups for malicious domains and imitates no office.
-  source: NIST SP 800-53 Rev. 5, SC-26
+  version: 2
 
 - id: honeyfile-on-real-share
   topic: Deception and disruption technology > Honeyfile
@@ -812,4 +816,5 @@
       note: No decoy system was set up for the attacker to probe.
     - option: DNS sinkhole
       note: Nothing here redirects lookups for a malicious domain.
-  source: NIST SP 800-53 Rev. 5, SI-20
+  source: OWASP Top 10:2025, A09
+  version: 2

@@ -436,7 +436,7 @@
       note: A signature proves who published one version and keeps no history.
     - option: Replication
       note: A replica holds only the current state.
-  source: NIST SP 800-53 Rev. 5, CM-2(3)
+  version: 2
 
 - id: config-history-unauthorized-revision
   topic: Version control

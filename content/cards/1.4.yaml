@@ -845,7 +845,8 @@
       note: Any edit already makes the signature fail to verify.
     - option: Authenticity
       note: A valid signature already ties the message to its sender.
-  source: NIST CSRC Glossary, "digital signature" (FIPS 186-5)
+  source: NIST CSRC Glossary, "digital signature" (SP 800-63-3)
+  version: 2
 
 - id: signature-bound-to-document
   topic: Digital signatures

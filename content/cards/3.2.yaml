@@ -109,7 +109,8 @@
       note: One phished employee would have a direct route to customer records.
     - option: The management zone; only the jump server, on the SSH port
       note: The web server could no longer run its queries.
-  source: NIST SP 800-53 Rev. 5, SC-7
+  source: OWASP Secure Cloud Architecture Cheat Sheet, "VPCs and Subnets"
+  version: 2
 
 - id: zone-rule-any-source-ssh
   topic: Infrastructure considerations > Security zones
@@ -146,7 +147,8 @@
       note: Scanners find services on any port.
     - option: Install a publicly trusted TLS certificate
       note: That proves the firewall's identity and keeps nobody out.
-  source: NIST SP 800-53 Rev. 5, CM-7
+  source: NIST SP 800-41 Rev. 1, section 5.1
+  version: 2
 
 - id: consolidate-remote-entry-points
   topic: Infrastructure considerations > Attack surface
@@ -242,8 +244,9 @@
     - option: The signature gave a false negative
       note: No inspection was running at that moment to get it wrong.
     - option: The rule was set to alert only
-      note: The first line shows that same rule dropping traffic.
+      note: The first entry shows that same rule dropping traffic.
   source: NIST SP 800-94, section 4.3.3.4
+  version: 2
 
 - id: fail-closed-sacrifices-availability
   topic: Infrastructure considerations > Failure modes > Fail-closed
@@ -259,7 +262,7 @@
       note: Blocked traffic cannot alter any data.
     - option: Non-repudiation
       note: Proof of who did what is unaffected by a closed path.
-  source: NIST SP 800-53 Rev. 5, SC-7(18)
+  version: 2
 
 - id: card-vault-firewall-failure-mode
   topic: Infrastructure considerations > Failure modes > Fail-closed
@@ -305,7 +308,8 @@
       note: Scanning sends probes that can crash controllers.
     - option: A HIDS agent on each controller
       note: That means installing software on them.
-  source: NIST SP 800-82 Rev. 3, section E.2.2
+  source: NIST SP 800-82 Rev. 3, section 5.2.3.3
+  version: 2
 
 - id: port-mirror-copies-traffic
   topic: Infrastructure considerations > Device attribute > Inline vs. tap/monitor

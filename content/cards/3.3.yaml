@@ -208,7 +208,8 @@
       note: The level dictates where data may be kept, and not the reverse.
     - option: The number of people who use it each day
       note: Both public pages and secret records can be heavily used.
-  source: RFC 4949, "sensitive information"
+  source: NIST CSRC Glossary, "security category" (FIPS 200)
+  version: 2
 
 - id: gdpr-special-category-fields
   topic: Data classifications > Sensitive
@@ -836,7 +837,7 @@
       note: Blocking other countries separates nothing inside the network.
     - option: Dynamic data masking
       note: Hiding digits on screens leaves the network just as flat.
-  source: NIST SP 800-53 Rev. 5, SC-7(21)
+  version: 2
 
 - id: permissions-do-not-follow-copies
   topic: Methods to secure data > Permission restrictions

@@ -557,7 +557,8 @@
       note: That is the average time that a repair takes.
     - option: MTBF
       note: That estimates how often equipment fails.
-  source: NIST CSRC Glossary, "Recovery Point Objective" (SP 800-34 Rev. 1)
+  source: NIST SP 800-34 Rev. 1, section 3.2.1
+  version: 2
 
 - id: differential-sizes-grow-daily
   topic: Backups > Frequency
@@ -620,7 +621,8 @@
       note: A faster restore brings back the same stale data.
     - option: Keep each backup for 90 days
       note: Longer retention adds older copies instead of newer ones.
-  source: NIST CSRC Glossary, "Recovery Point Objective" (SP 800-34 Rev. 1)
+  source: NIST SP 800-34 Rev. 1, section 3.2.1
+  version: 2
 
 - id: lost-backup-tape-encryption
   topic: Backups > Encryption
