@@ -11,7 +11,7 @@
       note: Two-way meetings are VTC.
     - option: Control of the building's temperature and airflow
       note: Climate is the job of HVAC.
-  source: NIST SP 800-53 Rev. 5, PE-6(3)
+  version: 2
 
 - id: ptz-camera-follows-subject
   objective: "1.2"
@@ -621,7 +621,8 @@
       note: That is gained through XSS.
     - option: A flood of traffic from thousands of devices
       note: A flood on that scale is a DDoS attack.
-  source: MITRE ATT&CK T1104
+  source: NIST SP 800-83 Rev. 1, section 2.2
+  version: 2
 
 - id: xsrf-rides-signed-in-session
   objective: "2.4"
@@ -943,7 +944,8 @@
       note: That concerns the size of subnets, not of packets.
     - option: BPDU
       note: That is a message that switches exchange to prevent loops.
-  source: NIST SP 800-77 Rev. 1, section 3.5
+  source: NIST SP 800-77 Rev. 1, section 6.6
+  version: 2
 
 - id: pap-sends-cleartext
   objective: "3.2"
@@ -1195,7 +1197,7 @@
       note: There the drivers would supply the phones.
     - option: CYOD
       note: That is defined by letting staff pick from a list of models.
-  source: NIST SP 800-124 Rev. 2, section 5.1.3.1
+  version: 2
 
 - id: leap-obsolete-cisco-method
   objective: "4.1"
@@ -1311,7 +1313,8 @@
       note: That correlates detections and does not provision devices.
     - option: SIEM
       note: That gathers logs and pushes no settings.
-  source: NIST SP 800-124 Rev. 2, section 4.2.1
+  source: NIST SP 800-215, section 4.2
+  version: 2
 
 - id: usb-otg-phone-as-host
   objective: "4.1"
@@ -1340,7 +1343,7 @@
       note: Server-hosted desktops are VDI.
     - option: Regulating the temperature of server rooms
       note: Cooling is handled by HVAC.
-  source: NIST SP 800-53 Rev. 5, SC-15
+  version: 2
 
 - id: wep-original-wifi-encryption
   objective: "4.1"
@@ -1792,7 +1795,7 @@
     - option: The scopes that a user granted to an app
       note: Delegated scopes belong to OAuth.
   senses: { RBAC: Rule-based Access Control, MAC: Mandatory Access Control }
-  source: RFC 4949, "rule-based security policy"
+  version: 2
 
 - id: tgt-forged-golden-ticket
   objective: "4.6"

@@ -136,7 +136,7 @@
       note: A whistleblower would already have had access; this group had to break in.
     - option: Competitor
       note: A rival would gain more by reading the emails in secret.
-  source: MITRE ATT&CK T1491.002
+  version: 2
 
 - id: hacktivist-expected-attacks
   topic: Threat actors > Hacktivist
@@ -151,7 +151,8 @@
       note: Those are costly ways to stay hidden and would draw no audience.
     - option: Ransomware and wire fraud
       note: Those aim at a payout, which a protest group is not seeking.
-  source: MITRE ATT&CK T1491.002
+  source: MITRE ATT&CK T1491.002 and T1498
+  version: 2
 
 - id: insider-evades-perimeter
   topic: Threat actors > Insider threat

@@ -518,7 +518,8 @@
       note: That depends on the protocol, and would be true of a new password as well.
     - option: It is stored on the device as an unsalted hash
       note: Nobody needs to crack a password that is already known, however it is stored.
-  source: MITRE ATT&CK T1078.001
+  source: NIST SP 800-53 Rev. 5, IA-5
+  version: 2
 
 - id: default-credentials-camera-log
   topic: Default credentials
@@ -602,7 +603,8 @@
       note: That trusts the vendor's own sign-in, which is what the attackers phished.
     - option: Discretionary access
       note: That lets owners decide who may use their resources and sets no expiry.
-  source: NIST SP 800-53 Rev. 5, AC-2(2)
+  source: MITRE ATT&CK T1548.005
+  version: 2
 
 - id: supplier-shipment-interdiction
   topic: Supply chain > Suppliers
@@ -632,7 +634,8 @@
       note: That is the cost and difficulty of moving to another supplier.
     - option: Inherent risk
       note: That is the level of any risk before controls are applied, wherever it arises.
-  source: NIST SP 800-53 Rev. 5, SR-3(3)
+  source: NIST SP 800-161 Rev. 1, Appendix G
+  version: 2
 
 - id: phishing-spear-vs-bulk
   topic: Human vectors/social engineering > Phishing
@@ -908,7 +911,7 @@
       note: No software flaw is being exploited.
     - option: The malware stays dormant inside a VM
       note: Sandbox evasion applies only when there is code to run.
-  source: MITRE ATT&CK T1656
+  version: 2
 
 - id: bec-changed-bank-details
   topic: Human vectors/social engineering > Business email compromise
@@ -946,7 +949,7 @@
       note: That lures a user into phoning the attacker and needs no rule about payments.
     - option: Email subscription bombing
       note: That buries an inbox under junk, while this rule hides a few chosen messages.
-  source: MITRE ATT&CK T1564.008
+  version: 2
 
 - id: bec-dmarc-passes-real-mailbox
   topic: Human vectors/social engineering > Business email compromise

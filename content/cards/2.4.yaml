@@ -235,7 +235,8 @@
       note: Hiding activity is the work of a rootkit.
     - option: It records what users type at sign-in
       note: Software that did so would be a keylogger and plainly malicious.
-  source: NIST SP 800-53 Rev. 5, CM-7
+  source: NIST SP 800-53 Rev. 5, SA-15(5)
+  version: 2
 
 - id: bloatware-new-laptops
   topic: Malware attacks > Bloatware
@@ -763,7 +764,7 @@
       note: That would mislead every client, and nslookup too.
     - option: The browser's proxy setting
       note: That would have no effect on the address that ping uses.
-  source: MITRE ATT&CK T1556.006
+  version: 2
 
 - id: dns-generated-domains-nxdomain
   topic: Network attacks > Domain Name System (DNS) attacks
@@ -837,7 +838,7 @@
       note: That shows as repeated enrollment attempts aimed at the access point.
     - option: War driving
       note: Surveying networks disconnects nobody.
-  source: NIST SP 800-94, section 5.3.3.1
+  version: 2
 
 - id: wireless-jamming-noise-floor
   topic: Network attacks > Wireless
@@ -1008,7 +1009,7 @@
       note: That is moving to other hosts, with built-in tools or with malware.
     - option: Process injection
       note: That places the attacker's own code inside another program.
-  source: MITRE ATT&CK T1216.002
+  version: 2
 
 - id: malicious-code-beacon-interval
   topic: Network attacks > Malicious code
@@ -1029,7 +1030,7 @@
       note: A couple of hundred bytes every five minutes moves almost no data.
     - option: HTTP flooding
       note: Twelve requests an hour would overload nothing.
-  source: NIST SP 800-53 Rev. 5, SC-7(10)
+  version: 2
 
 - id: malicious-code-web-shell
   topic: Network attacks > Malicious code
@@ -1289,7 +1290,8 @@
       note: That exploits the operating system, and this flaw is in a web application.
     - option: Guest-to-host
       note: That is an escape from a virtual machine.
-  source: OWASP Top 10:2025, A01
+  source: OWASP Authorization Cheat Sheet, "Introduction"
+  version: 2
 
 - id: forgery-csrf-browser-behavior
   topic: Application attacks > Forgery
@@ -1836,7 +1838,7 @@
       note: Those can reveal bulk downloads but say nothing about distance.
     - option: Their roles and permissions
       note: Those show what the account may do, not where it is.
-  source: NIST SP 800-53 Rev. 5, AC-2(12)
+  version: 2
 
 - id: impossible-travel-signin-log
   topic: Indicators > Impossible travel
@@ -1856,7 +1858,7 @@
       note: Both sign-ins succeeded.
     - option: Missing logs
       note: The record is complete, with nothing to suggest a gap.
-  source: NIST SP 800-53 Rev. 5, AC-2(12)
+  version: 2
 
 - id: impossible-travel-vpn-egress
   topic: Indicators > Impossible travel

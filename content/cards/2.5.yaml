@@ -12,7 +12,8 @@
       note: That step is already over once the attacker holds the workstation.
     - option: Persistence
       note: A scheduled task or startup entry survives on the host however the network is divided.
-  source: NIST SP 800-53 Rev. 5, SC-7(21)
+  source: NIST SP 800-215, section 3.2
+  version: 2
 
 - id: microsegmentation-per-workload
   topic: Segmentation
@@ -58,7 +59,7 @@
       note: That stops rogue address servers and ignores connections to Finance.
     - option: An unused native VLAN on its trunks
       note: That defeats double tagging, but the tester's packets are being routed normally.
-  source: NIST SP 800-53 Rev. 5, AC-4
+  version: 2
 
 - id: acl-attached-to-resource
   topic: Access control > Access control list (ACL)
@@ -89,7 +90,7 @@
       note: Nothing is forwarded without a matching permit, and unmatched packets are not logged by default.
     - option: It is dropped for new sessions only
       note: A plain router ACL keeps no connection state, so open sessions get no exemption.
-  source: NIST SP 800-53 Rev. 5, SC-7(5)
+  version: 2
 
 - id: acl-source-prefix-too-narrow
   topic: Access control > Access control list (ACL)
@@ -593,7 +594,8 @@
       note: Neighbors in one subnet talk without going through their gateway.
     - option: On the central file server
       note: That would break legitimate shares and leave PC-to-PC traffic untouched.
-  source: NIST SP 800-53 Rev. 5, SC-7(12)
+  source: NIST SP 800-41 Rev. 1, section 2.2.1
+  version: 2
 
 - id: hips-blocks-hids-alerts
   topic: Hardening techniques > Host-based intrusion prevention system (HIPS)
@@ -640,7 +642,8 @@
       note: That is how long an intruder goes unnoticed, which depends on detection.
     - option: The CVSS score
       note: That rates a specific known vulnerability, and the service has none.
-  source: NIST SP 800-53 Rev. 5, CM-7
+  source: NIST SP 800-53 Rev. 5, SA-15(5)
+  version: 2
 
 - id: switch-scan-disable-telnet
   topic: Hardening techniques > Disabling ports/protocols
