@@ -1,9 +1,10 @@
 import { formatLocalValue, formatTimestamp } from '../format/dates';
 import { formatTimeUntil } from '../format/durations';
 import { formatCount } from '../format/numbers';
+import { getDisplayedDue } from '../scheduling/displayedDue';
 import { AGAIN } from '../scheduling/grade';
 import { getRetrievabilityAt, type CardState } from '../scheduling/scheduler';
-import { formatStudyDay, getStudyDay, getStudyDayStart, type StudyTime } from '../scheduling/studyDay';
+import { formatStudyDay, getStudyDay, type StudyTime } from '../scheduling/studyDay';
 import { MINUTE_MS } from '../util/time';
 
 /** Returns "Due in 4 days", "Due now" or "Overdue by 3 days". */
@@ -14,11 +15,6 @@ export function describeDue(cardState: CardState, time: StudyTime): string {
     }
     const overdueDays = time.today - getStudyDay(displayedDue, time.utcOffsetMinutes);
     return overdueDays > 0 ? `Overdue by ${formatCount(overdueDays, 'day')}` : 'Due now';
-}
-
-/** A review card's `due` is 04:00 in its last log's UTC offset. After DST ends, that is in the study day before. */
-function getDisplayedDue({ state, due, lastStudyDay, scheduledDays }: CardState, utcOffsetMinutes: number): number {
-    return state === 'review' ? Math.max(due, getStudyDayStart(lastStudyDay + scheduledDays, utcOffsetMinutes)) : due;
 }
 
 /** A review card is due on a day; a card in a step is due at a time. */

@@ -1,3 +1,4 @@
+import { getDisplayedDue } from '../scheduling/displayedDue';
 import type { CardState } from '../scheduling/scheduler';
 import { getStudyDay, type StudyDay, type StudyTime } from '../scheduling/studyDay';
 import { getSeenCards } from '../study/queue';
@@ -15,12 +16,6 @@ export function computeDueForecast(data: StudyData): DailyCount[] {
         .map((day) => ({ day, count: cardsByDay.get(day)?.length ?? 0 }));
 }
 
-function getDueDay(cardState: CardState, time: StudyTime): StudyDay {
-    if (cardState.due <= time.now) {
-        return time.today;
-    }
-    // A review card's `due` is 04:00 in the offset of its last log. After DST ends, that is 03:00: the day before.
-    return cardState.state === 'review'
-        ? Math.max(time.today, cardState.lastStudyDay + cardState.scheduledDays)
-        : getStudyDay(cardState.due, time.utcOffsetMinutes);
+function getDueDay(cardState: CardState, { now, today, utcOffsetMinutes }: StudyTime): StudyDay {
+    return cardState.due <= now ? today : getStudyDay(getDisplayedDue(cardState, utcOffsetMinutes), utcOffsetMinutes);
 }

@@ -1,5 +1,6 @@
 import type { CardSummary } from '../content/types';
 import { getDailyActivity } from '../journal/progress';
+import { getDisplayedDue } from '../scheduling/displayedDue';
 import type { CardState } from '../scheduling/scheduler';
 import { MINUTE_MS } from '../util/time';
 import { getNewCardOrder } from './newCardOrder';
@@ -65,8 +66,8 @@ export function countQueue(data: StudyData, queue: readonly CardSummary[]): Queu
 /** The next time a card falls due, with the number of cards that do so within the same minute. */
 export function findNextDue(data: StudyData, scope?: StudyScope): NextDue | null {
     const dueTimes = getSeenCards(data, scope)
-        .map(({ cardState }) => cardState.due)
-        .filter((due) => due > data.time.now);
+        .filter(({ cardState }) => cardState.due > data.time.now)
+        .map(({ cardState }) => getDisplayedDue(cardState, data.time.utcOffsetMinutes));
     if (dueTimes.length === 0) {
         return null;
     }
