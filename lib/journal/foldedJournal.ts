@@ -4,6 +4,7 @@ import type { JournalEntry } from './entries';
 import { EMPTY_PROGRESS, type Progress } from './progress';
 import { foldEntries, refoldEntries, replayJournal, requiresRefold } from './replay';
 import { readSnapshot, SNAPSHOT_KEY_PREFIX, writeSnapshot } from './snapshot';
+import { UndoCheckpoints } from './undoCheckpoints';
 
 /** Start-up folds fewer than this many entries on top of the snapshot. */
 const SNAPSHOT_INTERVAL_ENTRIES = 100;
@@ -16,8 +17,10 @@ export type SyncFields = Partial<Pick<JournalEntry, 'addedAt' | 'syncStatus'>>;
 /** Keeps `progress` equal to a replay of the entries on disk, also when a write fails. The caller serializes writes. */
 export class FoldedJournal {
     progress: Progress = EMPTY_PROGRESS;
-    private entryCountSinceSnapshot = 0;
-    private isSnapshotUsable = true;
+    /** The progress in the stored snapshot. Null when that is missing or unusable. */
+    private snapshotProgress: Progress | null = null;
+    private entriesSinceSnapshot: readonly JournalEntry[] = [];
+    private readonly undoCheckpoints = new UndoCheckpoints();
 
     private constructor(
         private readonly storage: KeyValueStore,
@@ -30,7 +33,8 @@ export class FoldedJournal {
         const newerEntries = snapshot && (await journal.chunks.readEntriesAfter(snapshot.position));
         if (snapshot && newerEntries && !requiresRefold(snapshot.progress, newerEntries)) {
             journal.progress = foldEntries(snapshot.progress, newerEntries);
-            journal.entryCountSinceSnapshot = newerEntries.length;
+            journal.snapshotProgress = snapshot.progress;
+            journal.entriesSinceSnapshot = newerEntries;
         } else {
             await journal.rebuildProgress();
         }
@@ -46,14 +50,20 @@ export class FoldedJournal {
     }
 
     async appendEntries(entries: readonly JournalEntry[]): Promise<void> {
-        const history = requiresRefold(this.progress, entries) ? await this.readEntries() : null;
+        const revertedProgress = this.undoCheckpoints.revertUndoneLog(entries, this.progress);
+        const history = !revertedProgress && requiresRefold(this.progress, entries) ? await this.readEntries() : null;
         const saved: JournalEntry[] = [];
         try {
             await this.chunks.appendEntries(entries, (chunkEntries) => saved.push(...chunkEntries));
         } finally {
-            this.progress = history ? refoldEntries(this.progress, history, saved) : foldEntries(this.progress, saved);
-            this.entryCountSinceSnapshot += saved.length;
-            this.isSnapshotUsable &&= history === null;
+            if (history) {
+                this.progress = refoldEntries(this.progress, history, saved);
+            } else if (saved.length > 0) {
+                const baseProgress = revertedProgress ?? this.progress;
+                this.progress = foldEntries(baseProgress, saved);
+                this.undoCheckpoints.recordFold(saved, baseProgress, this.progress);
+            }
+            this.entriesSinceSnapshot = this.entriesSinceSnapshot.concat(saved);
         }
     }
 
@@ -78,19 +88,28 @@ export class FoldedJournal {
     }
 
     async saveSnapshotIfDue(): Promise<void> {
-        if (this.isSnapshotUsable && this.entryCountSinceSnapshot < SNAPSHOT_INTERVAL_ENTRIES) {
+        if (!this.isSnapshotDue()) {
             return;
         }
         const position = await this.chunks.getEndPosition();
         if (position) {
             await writeSnapshot(this.storage, { position, progress: this.progress });
         }
-        this.entryCountSinceSnapshot = 0;
-        this.isSnapshotUsable = true;
+        this.snapshotProgress = this.progress;
+        this.entriesSinceSnapshot = [];
+    }
+
+    /** True when the next start could not fold a few entries on top of the stored snapshot. */
+    private isSnapshotDue(): boolean {
+        return (
+            this.snapshotProgress === null ||
+            this.entriesSinceSnapshot.length >= SNAPSHOT_INTERVAL_ENTRIES ||
+            requiresRefold(this.snapshotProgress, this.entriesSinceSnapshot)
+        );
     }
 
     private async rebuildProgress(): Promise<void> {
         this.progress = replayJournal(await this.readEntries());
-        this.isSnapshotUsable = false;
+        this.snapshotProgress = null;
     }
 }

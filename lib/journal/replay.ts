@@ -15,9 +15,14 @@ export function foldEntries(progress: Progress, entries: readonly JournalEntry[]
     return foldLogs(foldEvents(progress, entries.filter(isJournalEvent)), entries.filter(isReviewLog));
 }
 
-/** True when `entries` change the past of a card: an undo, or a log that is not its card's latest. */
+/** True when `entries` change a card's past in `progress`: they undo a log of it, or hold a log older than its latest. */
 export function requiresRefold(progress: Progress, entries: readonly JournalEntry[]): boolean {
-    return entries.some((entry) => (isReviewLog(entry) ? isOutOfOrder(progress, entry) : entry.type === 'undo'));
+    const entryIds = new Set<unknown>(entries.map((entry) => entry.id));
+    return entries.some((entry) =>
+        isReviewLog(entry)
+            ? isOutOfOrder(progress, entry)
+            : entry.type === 'undo' && !entryIds.has(entry.payload.logId),
+    );
 }
 
 /** Folds any `entries` by replaying only the cards whose past they change. `history` is what `progress` covers. */
@@ -31,7 +36,7 @@ export function refoldEntries(
     const affectedLogs = history.filter(
         (entry): entry is ReviewLog => isReviewLog(entry) && affectedCardIds.has(entry.cardId),
     );
-    return foldEntries(subtractCards(progress, affectedLogs), [...affectedLogs, ...entries]);
+    return foldEntries(subtractLogs(progress, affectedLogs, EMPTY_PROGRESS.cardStates), [...affectedLogs, ...entries]);
 }
 
 /** Searches from the end of `history`, where an undone log usually is. */
@@ -65,13 +70,22 @@ function foldLogs(progress: Progress, logs: readonly ReviewLog[]): Progress {
     return { ...progress, cardStates, activityByDay };
 }
 
-/** Removes the effect of `logs`, which must be the complete history of their cards. */
-function subtractCards(progress: Progress, logs: readonly ReviewLog[]): Progress {
-    const share = foldLogs({ ...EMPTY_PROGRESS, undoneLogIds: progress.undoneLogIds }, logs);
+/** Removes the effect of `logs`, which must be all the logs of their cards since `initialStates`. */
+export function subtractLogs(
+    progress: Progress,
+    logs: readonly ReviewLog[],
+    initialStates: Progress['cardStates'],
+): Progress {
+    const share = foldLogs({ ...EMPTY_PROGRESS, cardStates: initialStates, undoneLogIds: progress.undoneLogIds }, logs);
     const cardStates = new Map(progress.cardStates);
     const activityByDay = new Map(progress.activityByDay);
     for (const cardId of share.cardStates.keys()) {
-        cardStates.delete(cardId);
+        const initialState = initialStates.get(cardId);
+        if (initialState) {
+            cardStates.set(cardId, initialState);
+        } else {
+            cardStates.delete(cardId);
+        }
     }
     for (const [day, activity] of share.activityByDay) {
         const remainder = subtractActivity(getDailyActivity(progress, day), activity);

@@ -15,7 +15,7 @@ export interface StoreLoader extends Observable<StoreStatus> {
     retryOpen(): Promise<void>;
     /** Sets the corrupt value at `key` aside, then opens the rest. */
     quarantineAndOpen(key: string): Promise<void>;
-    /** Reads the older chunks that start-up skips, so that undo is instant and a fault in them is shown. */
+    /** Reads the older chunks that start-up skips, so that a card's history opens at once and a fault is shown. */
     preloadHistory(): Promise<void>;
 }
 

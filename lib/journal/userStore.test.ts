@@ -27,6 +27,19 @@ test('any journal reopens with the same entries and progress', async () => {
     );
 });
 
+test('progress equals a replay after any entries, appended one at a time', async () => {
+    await fc.assert(
+        fc.asyncProperty(journalArbitrary, async (entries) => {
+            const { store } = await openTestStore();
+            for (const entry of entries) {
+                await store.runWrite((writer) => writer.appendEntries([entry]));
+            }
+            expect(store.getProgress()).toEqual(replayJournal(entries));
+        }),
+        { numRuns: 500 },
+    );
+});
+
 test('a kill at any write of a session loses no grade that was reported as saved', async () => {
     // The session crosses a chunk boundary and writes snapshots.
     const initialValues = await createSeededValues({ reviewCount: 240 });
@@ -83,6 +96,18 @@ describe('with 100,000 reviews', async () => {
         expect(readKeys.filter((key) => key.startsWith('journal/'))).toHaveLength(1);
     });
 
+    test('undoing grades, and the start after it, read only the newest chunks', async () => {
+        const { store, storage } = await openTestStore({ storage: createMemoryStorage(new Map(values)) });
+        const [cardId] = store.getProgress().cardStates.keys();
+        const initialState = store.getProgress().cardStates.get(cardId);
+        storage.beforeRead = (key) => key === 'journal/0' && throwStorageFailure();
+        const logs = [await gradeCard(store, cardId, GOOD), await gradeCard(store, cardId, GOOD)];
+        await undoReview(store, logs[1].id);
+        await undoReview(store, logs[0].id);
+        expect(store.getProgress().cardStates.get(cardId)).toEqual(initialState);
+        expect((await openTestStore({ storage })).store.getProgress()).toEqual(store.getProgress());
+    });
+
     test('a grade is one write', async () => {
         const { store, storage } = await openTestStore({ storage: createMemoryStorage(new Map(values)) });
         const writtenKeys = [];
@@ -125,6 +150,14 @@ describe('a failed write', () => {
         storage.beforeWrite = throwStorageFailure;
         await expect(gradeCard(store, 'card', GOOD)).rejects.toThrow('Injected storage failure');
         expect(store.getProgress().cardStates.size).toBe(0);
+    });
+
+    test('of an undo leaves the grade in effect', async () => {
+        const { store, storage } = await openTestStore();
+        const log = await gradeCard(store, 'card', GOOD);
+        storage.beforeWrite = throwStorageFailure;
+        await expect(undoReview(store, log.id)).rejects.toThrow('Injected storage failure');
+        expect(store.getProgress().cardStates.has('card')).toBe(true);
     });
 
     test('can be retried without a duplicate', async () => {
