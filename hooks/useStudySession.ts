@@ -9,6 +9,6 @@ export function useStudySession(scope: StudyScope): [SessionState, StudySession]
     const store = useUserStore();
     const catalog = useCatalog();
     const [session] = useState(() => createStudySession(store, catalog, scope));
-    useEffect(() => store.subscribe(session.skipInactiveCard), [session, store]);
+    useEffect(() => store.subscribe(session.refreshData), [session, store]);
     return [useSyncExternalStore(session.subscribe, session.getState), session];
 }

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
-import { useCatalog } from '../../hooks/useContent';
-import { useProgress } from '../../hooks/useStudyData';
-import { isObjectiveStarted } from '../../lib/insights/mastery';
 import { PrimerButton } from '../guides/PrimerButton';
 import { Divider } from '../ui/Divider';
 
@@ -12,10 +9,7 @@ interface FirstCardPrimerLinkProps {
 }
 
 /** Offers the primer on an objective's first card. It leaves out the title, which can give the answer away. */
-export function FirstCardPrimerLink({ objectiveId }: FirstCardPrimerLinkProps): ReactElement | null {
-    if (isObjectiveStarted(useCatalog(), useProgress(), objectiveId)) {
-        return null;
-    }
+export function FirstCardPrimerLink({ objectiveId }: FirstCardPrimerLinkProps): ReactElement {
     return (
         <>
             <Divider />

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { CARD_STATE_LABELS } from '../../constants/labels';
 import { SPACE } from '../../constants/theme';
 import { useCatalog } from '../../hooks/useContent';
-import { useProgress } from '../../hooks/useStudyData';
 import { getObjective } from '../../lib/content/lookups';
 import type { Card } from '../../lib/content/types';
-import { getStateName } from '../../lib/scheduling/scheduler';
+import type { CardStateName } from '../../lib/scheduling/scheduler';
 import { AcronymList } from '../question/AcronymList';
 import { QuestionPrompt } from '../question/QuestionPrompt';
 import { Badge } from '../ui/Badge';
@@ -16,13 +15,13 @@ import { Text } from '../ui/Text';
 
 interface FlashcardProps {
     card: Card;
+    stateName: CardStateName;
     isRevealed: boolean;
 }
 
 /** The text of a card. The objective's title can give the answer away, so it waits for the reveal too. */
-export function Flashcard({ card, isRevealed }: FlashcardProps): ReactElement {
+export function Flashcard({ card, stateName, isRevealed }: FlashcardProps): ReactElement {
     const objective = getObjective(useCatalog(), card.objectiveId);
-    const stateName = getStateName(useProgress().cardStates.get(card.id));
     return (
         <>
             <View style={layout.row}>

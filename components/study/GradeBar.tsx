@@ -4,7 +4,7 @@ import { GRADE_LABELS } from '../../constants/labels';
 import { CORNER, SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useUserStore } from '../../contexts/UserStoreContext';
-import { useStudyData } from '../../hooks/useStudyData';
+import { useStudyTime } from '../../hooks/useStudyData';
 import { formatCount } from '../../lib/format/numbers';
 import { AGAIN, EASY, GOOD, HARD, type Grade } from '../../lib/scheduling/grade';
 import { previewInterval } from '../../lib/study/gradePreview';
@@ -35,8 +35,8 @@ interface GradeBarProps {
 export function GradeBar({ cardId, onGrade }: GradeBarProps): ReactElement {
     const palette = usePalette();
     const store = useUserStore();
-    // A new study day or a sync changes the intervals, and the labels must match what a tap would save.
-    useStudyData();
+    // A new study day changes the intervals, and the labels must match what a tap would save.
+    useStudyTime();
 
     function renderButton(grade: Grade): ReactElement {
         const { label, tone } = GRADE_LABELS[grade];

@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { useBank, useResource } from '../../hooks/useContent';
 import { useStudySession } from '../../hooks/useStudySession';
 import { getCard } from '../../lib/content/lookups';
+import { isObjectiveStarted } from '../../lib/insights/mastery';
 import { GRADES, type Grade } from '../../lib/scheduling/grade';
+import { getStateName } from '../../lib/scheduling/scheduler';
 import type { StudyScope } from '../../lib/study/studyData';
 import { CardMenuButton } from '../cards/CardMenuButton';
 import { navigateBack } from '../shell/navigation';
@@ -28,7 +30,7 @@ interface StudySessionViewProps {
 export function StudySessionView({ scope }: StudySessionViewProps): ReactElement {
     const bank = useBank();
     const { SwipeableCard } = useResource(swipeableCardResource);
-    const [{ cardId, isRevealed, remaining, logs, failedWrite }, session] = useStudySession(scope);
+    const [{ data, cardId, isRevealed, remaining, logs, failedWrite }, session] = useStudySession(scope);
 
     function gradeCard(grade: Grade): void {
         if (cardId !== null && isRevealed) {
@@ -49,7 +51,13 @@ export function StudySessionView({ scope }: StudySessionViewProps): ReactElement
 
     if (cardId === null) {
         return (
-            <StudySummary scope={scope} logs={logs} onContinue={session.showNextCard} onUndo={session.undoLastGrade}>
+            <StudySummary
+                sessionData={data}
+                scope={scope}
+                logs={logs}
+                onContinue={session.showNextCard}
+                onUndo={session.undoLastGrade}
+            >
                 {failureBanner}
                 {shortcuts}
             </StudySummary>
@@ -58,6 +66,8 @@ export function StudySessionView({ scope }: StudySessionViewProps): ReactElement
 
     const card = getCard(bank, cardId);
     const cardKey = `${logs.length}/${cardId}`;
+    const stateName = getStateName(data.progress.cardStates.get(cardId));
+    const isFirstCard = !isObjectiveStarted(data.catalog, data.progress, card.objectiveId);
     const header = (
         <SessionBar
             progress={logs.length / (logs.length + remaining.new + remaining.learning + remaining.review || 1)}
@@ -90,9 +100,9 @@ export function StudySessionView({ scope }: StudySessionViewProps): ReactElement
                 isRevealed={isRevealed}
                 onReveal={session.revealAnswer}
                 onGrade={gradeCard}
-                footer={<FirstCardPrimerLink objectiveId={card.objectiveId} />}
+                footer={isFirstCard && <FirstCardPrimerLink objectiveId={card.objectiveId} />}
             >
-                <Flashcard card={card} isRevealed={isRevealed} />
+                <Flashcard card={card} stateName={stateName} isRevealed={isRevealed} />
             </SwipeableCard>
             {shortcuts}
         </Screen>

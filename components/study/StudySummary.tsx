@@ -3,7 +3,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
-import { useStudyData } from '../../hooks/useStudyData';
+import { useStudyTime } from '../../hooks/useStudyData';
 import { formatDuration } from '../../lib/format/durations';
 import { formatCount, formatNumber, formatPercent } from '../../lib/format/numbers';
 import type { ReviewLog } from '../../lib/journal/entries';
@@ -21,6 +21,7 @@ import { Screen } from '../ui/Screen';
 import { StatusMessage, type StatusMessageProps } from '../ui/StatusMessage';
 
 interface StudySummaryProps {
+    sessionData: StudyData;
     scope: StudyScope;
     logs: readonly ReviewLog[];
     onContinue(): void;
@@ -29,8 +30,15 @@ interface StudySummaryProps {
 }
 
 /** The end of a session. It offers Continue whenever cards are due, also when they fall due while it is open. */
-export function StudySummary({ scope, logs, onContinue, onUndo, children }: StudySummaryProps): ReactElement {
-    const data = useStudyData();
+export function StudySummary({
+    sessionData,
+    scope,
+    logs,
+    onContinue,
+    onUndo,
+    children,
+}: StudySummaryProps): ReactElement {
+    const data = { ...sessionData, time: useStudyTime() };
     const readyCount = buildSessionQueue(data, scope, logs).length;
     const totals = computeSessionTotals(logs);
     const footer = (

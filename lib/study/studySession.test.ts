@@ -36,7 +36,7 @@ test('a learning card that falls due comes next and does not replace the card on
     const { session, answerCard, clock } = await startSession();
     await answerCard(AGAIN);
     clock.advanceBy(2 * MINUTE_MS);
-    session.skipInactiveCard();
+    session.refreshData();
     expect(session.getState().cardId).toBe('1.1/1');
     await answerCard(GOOD);
     expect(session.getState().cardId).toBe('1.1/0');
@@ -62,7 +62,7 @@ test('undo steps back through every grade of the session', async () => {
 test('a card suspended on screen is skipped', async () => {
     const { session, store } = await startSession();
     await setCardSuspended(store, '1.1/0', true);
-    session.skipInactiveCard();
+    session.refreshData();
     expect(session.getState().cardId).toBe('1.1/1');
 });
 

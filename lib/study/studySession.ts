@@ -6,9 +6,11 @@ import type { Grade } from '../scheduling/grade';
 import { createObservable, type Observable } from '../util/observable';
 import { countQueue, type QueueCounts } from './queue';
 import { buildSessionQueue } from './sessionQueue';
-import { getActiveCards, readStudyData, type StudyScope } from './studyData';
+import { getActiveCards, readStudyData, type StudyData, type StudyScope } from './studyData';
 
 export interface SessionState {
+    /** The store's data, which changes together with the card so that a grade is drawn once. */
+    data: StudyData;
     /** Null while the summary shows. */
     cardId: string | null;
     shownAt: number;
@@ -28,8 +30,8 @@ export interface StudySession extends Observable<SessionState> {
     undoLastGrade(): Promise<void>;
     showSummary(): void;
     showNextCard(): void;
-    /** Moves on if the card on screen has been suspended or locked. */
-    skipInactiveCard(): void;
+    /** Reads the store again, and moves on if the card on screen has been suspended or locked. */
+    refreshData(): void;
 }
 
 type CardView = Omit<SessionState, 'logs'>;
@@ -42,6 +44,7 @@ export function createStudySession(store: UserStore, catalog: Catalog, scope: St
         const data = readStudyData(store, catalog);
         const queue = buildSessionQueue(data, scope, logs);
         return {
+            data,
             cardId: queue[0]?.id ?? null,
             shownAt: data.time.now,
             isRevealed: false,
@@ -54,6 +57,20 @@ export function createStudySession(store: UserStore, catalog: Catalog, scope: St
         session.updateState(createNextView(session.getState().logs));
     }
 
+    function refreshData(): void {
+        // `runExclusiveWrite` calls this again when the write ends.
+        if (isWriting) {
+            return;
+        }
+        const { cardId } = session.getState();
+        const data = readStudyData(store, catalog);
+        if (cardId !== null && getActiveCards(data, { cardIds: [cardId] }).length === 0) {
+            showNextCard();
+        } else {
+            session.updateState({ data });
+        }
+    }
+
     async function runExclusiveWrite(name: 'grade' | 'undo', write: () => Promise<SessionState>): Promise<void> {
         if (isWriting) {
             return;
@@ -63,15 +80,16 @@ export function createStudySession(store: UserStore, catalog: Catalog, scope: St
             session.updateState(await write());
         } catch {
             session.updateState({ failedWrite: name });
-        } finally {
-            isWriting = false;
         }
+        isWriting = false;
+        refreshData();
     }
 
     return {
         getState: session.getState,
         subscribe: session.subscribe,
         showNextCard,
+        refreshData,
         revealAnswer: () => session.updateState({ isRevealed: true }),
         showSummary: () => session.updateState({ cardId: null, failedWrite: null }),
         gradeCard: async (grade) => {
@@ -96,12 +114,6 @@ export function createStudySession(store: UserStore, catalog: Catalog, scope: St
                 const nextLogs = logs.slice(0, -1);
                 return { ...createNextView(nextLogs), cardId: lastLog.cardId, logs: nextLogs };
             });
-        },
-        skipInactiveCard: () => {
-            const { cardId } = session.getState();
-            if (cardId !== null && getActiveCards(readStudyData(store, catalog), { cardIds: [cardId] }).length === 0) {
-                showNextCard();
-            }
         },
     };
 }
