@@ -1,9 +1,9 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useUserStore } from '../contexts/UserStoreContext';
 import type { ExamForm } from '../lib/content/examTypes';
 import { createExamSession, type ExamSession, type ExamSessionState } from '../lib/exam/examSession';
 import type { Sitting } from '../lib/exam/sitting';
+import { useClockTicks } from './useClockTicks';
 
 /** Shorter than a second, so that the countdown never skips one. */
 const TICK_INTERVAL_MS = 500;
@@ -13,17 +13,7 @@ export function useExamSession(form: ExamForm, sitting: Sitting): [ExamSessionSt
     const store = useUserStore();
     const [session] = useState(() => createExamSession(store, form, sitting));
 
-    useFocusEffect(
-        useCallback(() => {
-            void session.checkDeadline();
-            const intervalId = setInterval(session.checkDeadline, TICK_INTERVAL_MS);
-            const unsubscribeFromClock = store.clock.subscribe(session.checkDeadline);
-            return () => {
-                clearInterval(intervalId);
-                unsubscribeFromClock();
-            };
-        }, [session, store]),
-    );
+    useClockTicks(TICK_INTERVAL_MS, session.checkDeadline);
 
     // Entering and leaving both store a clock reading, and leaving repeats a save that failed.
     useEffect(() => {

@@ -1,24 +1,40 @@
 import { useNavigation } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
-import type { Observable } from '../lib/util/observable';
+import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import type { Subscribe } from '../lib/util/observable';
 
 /** Like `useSyncExternalStore`, but a hidden screen is not redrawn: it catches up when it regains focus. */
-export function useFocusedStore<State>(subscribe: Observable<State>['subscribe'], getState: () => State): State {
+export function useFocusedStore<State>(subscribe: Subscribe, getState: () => State): State {
+    return useSyncExternalStore(useFocusedSubscribe(subscribe), getState);
+}
+
+/**
+ * Calls `listener` on mount, on focus, and for each event of `subscribe` while the screen is focused.
+ * The router's `useFocusEffect` would render the caller a second time before its first paint.
+ */
+export function useFocusedListener(subscribe: Subscribe, listener: () => void): void {
+    const subscribeWhileFocused = useFocusedSubscribe(subscribe);
+    const callListener = useEffectEvent(listener);
+    useEffect(() => {
+        callListener();
+        return subscribeWhileFocused(() => callListener());
+    }, [subscribeWhileFocused]);
+}
+
+function useFocusedSubscribe(subscribe: Subscribe): Subscribe {
     const navigation = useNavigation();
-    const subscribeWhileFocused = useCallback(
-        (listener: () => void) => {
-            const unsubscribeFromStore = subscribe(() => {
+    return useCallback(
+        (listener) => {
+            const unsubscribeFromSource = subscribe(() => {
                 if (navigation.isFocused()) {
                     listener();
                 }
             });
             const unsubscribeFromFocus = navigation.addListener('focus', listener);
             return () => {
-                unsubscribeFromStore();
+                unsubscribeFromSource();
                 unsubscribeFromFocus();
             };
         },
         [navigation, subscribe],
     );
-    return useSyncExternalStore(subscribeWhileFocused, getState);
 }

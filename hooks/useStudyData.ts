@@ -1,18 +1,18 @@
-import { useFocusEffect } from 'expo-router';
-import { startTransition, useCallback, useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { useUserStore } from '../contexts/UserStoreContext';
 import type { Progress } from '../lib/journal/progress';
-import type { StudyTime } from '../lib/scheduling/studyDay';
-import { createStudyTimeSource } from '../lib/scheduling/studyTimeSource';
+import { getStudyTime, type StudyTime } from '../lib/scheduling/studyDay';
 import { SETTINGS_RECORD } from '../lib/settings/settings';
 import type { StudyData } from '../lib/study/studyData';
-import { memoizeByIdentity } from '../lib/util/memoize';
+import { SECOND_MS } from '../lib/util/time';
+import { useClockTicks } from './useClockTicks';
 import { useCatalog } from './useContent';
 import { useFocusedStore } from './useFocusedStore';
 import { useIsPro } from './useRecord';
 
-const getStudyTimeSource = memoizeByIdentity(createStudyTimeSource);
+const TIME_CHECK_INTERVAL_MS = 10 * SECOND_MS;
+const MAX_TIME_AGE_MS = 9 * SECOND_MS;
 
 export function useProgress(): Progress {
     const store = useUserStore();
@@ -21,16 +21,14 @@ export function useProgress(): Progress {
 
 /** The current time, refreshed every few seconds and on return from the background. */
 export function useStudyTime(): StudyTime {
-    const timeSource = getStudyTimeSource(useServices().clock);
-    const [time, setTime] = useState(timeSource.getState);
-    useFocusEffect(
-        useCallback(() => {
+    const { clock } = useServices();
+    const [time, setTime] = useState(() => getStudyTime(clock));
+    useClockTicks(TIME_CHECK_INTERVAL_MS, () => {
+        if (Math.abs(clock.now() - time.now) > MAX_TIME_AGE_MS) {
             // A transition, so that the passing of time never delays a tap.
-            const refreshTime = (): void => startTransition(() => setTime(timeSource.getState()));
-            refreshTime();
-            return timeSource.subscribe(refreshTime);
-        }, [timeSource]),
-    );
+            startTransition(() => setTime(getStudyTime(clock)));
+        }
+    });
     return time;
 }
 

@@ -8,7 +8,7 @@ import { createRange } from '../../lib/util/collections';
 import { PrimerButton } from '../guides/PrimerButton';
 import { ExplainedChoices } from '../question/ExplainedChoices';
 import { QuestionPrompt } from '../question/QuestionPrompt';
-import { AfterFirstPaint } from '../ui/AfterFirstPaint';
+import { Deferred } from '../ui/Deferred';
 import { layout } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -42,10 +42,10 @@ export function CardDetails({ card }: CardDetailsProps): ReactElement {
             <QuestionPrompt question={card} headingLevel={2} />
             <ExplainedChoices question={card} optionOrder={[card.correctIndex, ...wrongIndexes]} />
             {card.source !== undefined && <Text variant="caption" tone="neutral">{`Source: ${card.source}`}</Text>}
-            <AfterFirstPaint>
+            <Deferred>
                 <PrimerButton objectiveId={card.objectiveId} label="Read the primer" variant="outlined" />
                 <CardProgress cardId={card.id} />
-            </AfterFirstPaint>
+            </Deferred>
         </Screen>
     );
 }

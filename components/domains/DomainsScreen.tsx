@@ -5,7 +5,7 @@ import { useStudyData } from '../../hooks/useStudyData';
 import { countDueCardsById } from '../../lib/insights/dueCounts';
 import { isDomainUnlocked } from '../../lib/purchase/locks';
 import { ReferenceButton } from '../guides/ReferenceButton';
-import { AfterFirstPaint } from '../ui/AfterFirstPaint';
+import { Deferred } from '../ui/Deferred';
 import { PageTitle } from '../ui/PageTitle';
 import { Screen } from '../ui/Screen';
 import { DomainGroup } from './DomainGroup';
@@ -24,10 +24,10 @@ export function DomainsScreen(): ReactElement {
         <Screen>
             <PageTitle title="Domains" trailing={<ReferenceButton />} />
             {firstGroup}
-            <AfterFirstPaint>
+            <Deferred>
                 {otherGroups}
                 {lockedDomains.length > 0 && <LockedDomainGroup domains={lockedDomains} />}
-            </AfterFirstPaint>
+            </Deferred>
         </Screen>
     );
 }

@@ -9,9 +9,9 @@ import { useProgress } from '../../hooks/useStudyData';
 import { hasTakenForm, listExamResults } from '../../lib/exam/examResults';
 import { sortUnlockedFirst } from '../../lib/exam/formLocks';
 import { openTab } from '../shell/navigation';
-import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { Deferred } from '../ui/Deferred';
 import { LinkRow } from '../ui/LinkRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Screen } from '../ui/Screen';
@@ -58,7 +58,7 @@ export function ExamListScreen(): ReactElement {
                     <FormRow key={form.id} form={form} isTaken={hasTakenForm(progress, form.id)} />
                 ))}
             </RowGroup>
-            <AfterFirstPaint>
+            <Deferred>
                 <RowGroup heading="Untimed practice">
                     <LinkRow
                         icon={Puzzle}
@@ -74,7 +74,7 @@ export function ExamListScreen(): ReactElement {
                         ))}
                     </RowGroup>
                 )}
-            </AfterFirstPaint>
+            </Deferred>
         </Screen>
     );
 }

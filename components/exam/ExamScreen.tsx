@@ -1,5 +1,5 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useUserStore } from '../../contexts/UserStoreContext';
 import { useResource } from '../../hooks/useContent';
@@ -14,7 +14,7 @@ import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { Spinner } from '../ui/Spinner';
 import { ExamIntro } from './ExamIntro';
 import { ExamLockedScreen } from './ExamLockedScreen';
-import { getResultHref } from './examNavigation';
+import { replaceExamWithResult } from './examNavigation';
 import { SittingView } from './SittingView';
 
 export function ExamScreen(): ReactElement {
@@ -52,14 +52,16 @@ interface EndedSittingRedirectProps {
 /** Opens the result of a submitted sitting, and goes back from a discarded one. */
 function EndedSittingRedirect({ sittingId }: EndedSittingRedirectProps): ReactElement {
     const store = useUserStore();
-    useFocusEffect(
-        useCallback(() => {
-            if (isSubmitted(store, sittingId)) {
-                router.dismissTo(getResultHref(sittingId), { withAnchor: true });
-            } else {
-                navigateBack();
-            }
-        }, [store, sittingId]),
-    );
+    const isFocused = useIsFocused();
+    useEffect(() => {
+        if (!isFocused) {
+            return;
+        }
+        if (isSubmitted(store, sittingId)) {
+            replaceExamWithResult(sittingId);
+        } else {
+            navigateBack();
+        }
+    }, [isFocused, store, sittingId]);
     return <Spinner />;
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useProgress } from '../../hooks/useStudyData';
 import { findExamResult } from '../../lib/exam/examResults';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Banner } from '../ui/Banner';
+import { Deferred } from '../ui/Deferred';
 import { Screen } from '../ui/Screen';
 import { TitleBar } from '../ui/TitleBar';
 import { ResultSummary } from './ResultSummary';
@@ -25,9 +25,9 @@ export function ResultScreen(): ReactElement {
             <ResultSummary result={result} />
             <ReviewLinks result={result} />
             <WeakObjectivesPanel answers={result.answers} />
-            <AfterFirstPaint>
+            <Deferred>
                 <ScoreBreakdown answers={result.answers} />
-            </AfterFirstPaint>
+            </Deferred>
         </Screen>
     );
 }

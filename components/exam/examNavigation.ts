@@ -13,6 +13,16 @@ export function getResultHref(resultId: string): Href {
     return { pathname: '/exam-result/[id]', params: { id: resultId } };
 }
 
+export function replaceExamWithResult(resultId: string): void {
+    if (router.canGoBack()) {
+        // Two steps, because `dismissTo` would change the parameters of every screen beneath and redraw them.
+        router.back();
+        router.navigate(getResultHref(resultId));
+    } else {
+        router.replace(getResultHref(resultId), { withAnchor: true });
+    }
+}
+
 export function openReview(resultId: string, filter: AnswerFilter): void {
     router.navigate({ pathname: '/exam-review/[id]', params: { id: resultId, filter } });
 }

@@ -1,39 +1,58 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIncrementalList } from '../../hooks/useIncrementalList';
 import type { BlankField, FieldGroup } from '../../lib/exam/blanks';
 import { Divider } from '../ui/Divider';
 import { layout } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 
+/** As many as show below the prompt on a phone. */
+const INITIAL_GROUP_COUNT = 1;
+const INITIAL_FIELD_COUNT = 4;
+
+type RenderBlank = (blank: BlankField, groupTitle: string | undefined) => ReactElement;
+
 interface FieldGroupsProps {
     groups: readonly FieldGroup[];
-    renderBlank(blank: BlankField, groupTitle: string | undefined): ReactElement;
+    renderBlank: RenderBlank;
 }
 
 /** The panels of a match or table item, the same before and after it is answered. */
 export function FieldGroups({ groups, renderBlank }: FieldGroupsProps): ReactElement {
+    const drawnGroups = useIncrementalList(groups, INITIAL_GROUP_COUNT);
     return (
         <View style={layout.stack}>
-            {groups.map(({ title, fields }, groupIndex) => (
-                <Panel key={groupIndex} title={title}>
-                    {fields.map((field, fieldIndex) => (
-                        <Fragment key={fieldIndex}>
-                            {fieldIndex > 0 && <Divider />}
-                            {field.kind === 'blank' ? (
-                                renderBlank(field, title)
-                            ) : (
-                                <View accessible style={layout.spreadRow}>
-                                    <Text variant="label">{field.label}</Text>
-                                    <Text tone="neutral" style={layout.shrink}>
-                                        {field.text}
-                                    </Text>
-                                </View>
-                            )}
-                        </Fragment>
-                    ))}
-                </Panel>
+            {drawnGroups.map((group, groupIndex) => (
+                <FieldPanel key={groupIndex} {...group} renderBlank={renderBlank} />
             ))}
         </View>
+    );
+}
+
+interface FieldPanelProps extends FieldGroup {
+    renderBlank: RenderBlank;
+}
+
+function FieldPanel({ title, fields, renderBlank }: FieldPanelProps): ReactElement {
+    const drawnFields = useIncrementalList(fields, INITIAL_FIELD_COUNT);
+    return (
+        <Panel title={title}>
+            {drawnFields.map((field, fieldIndex) => (
+                <Fragment key={fieldIndex}>
+                    {fieldIndex > 0 && <Divider />}
+                    {field.kind === 'blank' ? (
+                        renderBlank(field, title)
+                    ) : (
+                        <View accessible style={layout.spreadRow}>
+                            <Text variant="label">{field.label}</Text>
+                            <Text tone="neutral" style={layout.shrink}>
+                                {field.text}
+                            </Text>
+                        </View>
+                    )}
+                </Fragment>
+            ))}
+        </Panel>
     );
 }

@@ -5,6 +5,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useCatalog, useResource } from '../../hooks/useContent';
 import { getObjective } from '../../lib/content/lookups';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { Deferred } from '../ui/Deferred';
 import { Divider } from '../ui/Divider';
 import { layout } from '../ui/layout';
 import { Panel } from '../ui/Panel';
@@ -45,25 +46,27 @@ export function PrimerView({ objectiveId }: PrimerViewProps): ReactElement {
                     </View>
                 ))}
             </Panel>
-            {primer.contrasts.map(({ heading, terms }) => (
-                <RowGroup key={heading} heading={heading}>
-                    {terms.map(({ term, cue }) => (
-                        <TermRow key={term} term={term} detail={cue} />
-                    ))}
-                </RowGroup>
-            ))}
-            {primer.sources.length > 0 && (
-                <View style={[layout.tightStack, styles.sources]}>
-                    <Text variant="tag" tone="neutral" headingLevel={2}>
-                        Sources
-                    </Text>
-                    {primer.sources.map((source) => (
-                        <Text key={source} variant="caption" tone="neutral">
-                            {source}
+            <Deferred>
+                {primer.contrasts.map(({ heading, terms }) => (
+                    <RowGroup key={heading} heading={heading}>
+                        {terms.map(({ term, cue }) => (
+                            <TermRow key={term} term={term} detail={cue} />
+                        ))}
+                    </RowGroup>
+                ))}
+                {primer.sources.length > 0 && (
+                    <View style={[layout.tightStack, styles.sources]}>
+                        <Text variant="tag" tone="neutral" headingLevel={2}>
+                            Sources
                         </Text>
-                    ))}
-                </View>
-            )}
+                        {primer.sources.map((source) => (
+                            <Text key={source} variant="caption" tone="neutral">
+                                {source}
+                            </Text>
+                        ))}
+                    </View>
+                )}
+            </Deferred>
         </Screen>
     );
 }

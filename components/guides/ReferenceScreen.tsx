@@ -4,7 +4,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useResource } from '../../hooks/useContent';
 import { findById } from '../../lib/content/lookups';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { AfterFirstPaint } from '../ui/AfterFirstPaint';
+import { Deferred } from '../ui/Deferred';
 import { RowGroup } from '../ui/RowGroup';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -32,7 +32,7 @@ export function ReferenceScreen(): ReactElement {
         <Screen header={<TitleBar title={sheet.title} />}>
             <Text tone="neutral">{sheet.summary}</Text>
             {groups.slice(0, INITIAL_GROUP_COUNT)}
-            <AfterFirstPaint>{groups.slice(INITIAL_GROUP_COUNT)}</AfterFirstPaint>
+            <Deferred>{groups.slice(INITIAL_GROUP_COUNT)}</Deferred>
         </Screen>
     );
 }

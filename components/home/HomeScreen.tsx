@@ -6,8 +6,8 @@ import { countDaysUntilExam } from '../../lib/exam/countdown';
 import { formatCount } from '../../lib/format/numbers';
 import { countStreakDays } from '../../lib/insights/streak';
 import { HomePlanPanels } from '../plan/HomePlanPanels';
-import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Badge } from '../ui/Badge';
+import { Deferred } from '../ui/Deferred';
 import { PageTitle } from '../ui/PageTitle';
 import { Screen } from '../ui/Screen';
 import { NeedsWorkGroup } from './NeedsWorkGroup';
@@ -30,10 +30,10 @@ export const HomeScreen = memo(function HomeScreen(): ReactElement {
                 }
             />
             <QueuePanel data={data} />
-            <AfterFirstPaint>
+            <Deferred>
                 <HomePlanPanels data={data} />
                 <NeedsWorkGroup data={data} />
-            </AfterFirstPaint>
+            </Deferred>
         </Screen>
     );
 });

@@ -51,14 +51,13 @@ export function QueuePanel({ data }: QueuePanelProps): ReactElement {
             }
             trailing={<Text variant="caption" tone="neutral">{`about ${duration}`}</Text>}
         >
-            <>
-                <MetricRow>
-                    {QUEUE_GROUPS.map((group) => (
-                        <Metric key={group} value={formatNumber(counts[group])} {...CARD_STATE_LABELS[group]} />
-                    ))}
-                </MetricRow>
-                <Button label="Study" onPress={() => openStudySession()} />
-            </>
+            <MetricRow>
+                {QUEUE_GROUPS.map((group) => (
+                    <Metric key={group} value={formatNumber(counts[group])} {...CARD_STATE_LABELS[group]} />
+                ))}
+            </MetricRow>
+            <Button label="Study" onPress={() => openStudySession()} />
+
             {practiceButtons}
         </Panel>
     );

@@ -6,9 +6,9 @@ import { summarizePace } from '../../lib/plan/paceMessages';
 import { findLatestPlan, MINUTES_PER_DAY_RANGE } from '../../lib/plan/studyPlan';
 import type { StudyData } from '../../lib/study/studyData';
 import { ExamDateRow } from '../settings/ExamDateRow';
-import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { Deferred } from '../ui/Deferred';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
@@ -64,13 +64,13 @@ export function PlanInputStep({ data, minutesPerDay, onChangeMinutes, onSubmit }
                 onChange={onChangeMinutes}
             />
             {isExamTooFar && <Banner tone="info" message="You can make a plan once your exam is within a year." />}
-            <AfterFirstPaint>
+            <Deferred>
                 <Panel title="Your pace now" trailing={<PaceBadge status={pace.status} />}>
                     <Text tone="neutral">{pace.message}</Text>
                 </Panel>
                 <ReadinessPanel data={data} linksToPlan={false} />
                 {hasPlan && <RemovePlanButton />}
-            </AfterFirstPaint>
+            </Deferred>
         </Screen>
     );
 }

@@ -5,9 +5,9 @@ import { countStreakDays } from '../../lib/insights/streak';
 import { ExamHistoryPanel } from '../exam/ExamHistoryPanel';
 import { ReadinessPanel } from '../plan/ReadinessPanel';
 import { openStudySession } from '../shell/navigation';
-import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Banner } from '../ui/Banner';
 import { Columns } from '../ui/Columns';
+import { Deferred } from '../ui/Deferred';
 import { PageTitle } from '../ui/PageTitle';
 import { Screen } from '../ui/Screen';
 import { CardStatesPanel } from './CardStatesPanel';
@@ -36,7 +36,7 @@ export function ProgressScreen(): ReactElement {
             <Columns>
                 <ReviewsChart reviewsPerDay={activity.reviewsPerDay} today={today} />
             </Columns>
-            <AfterFirstPaint>
+            <Deferred>
                 <Columns>
                     <WeakestObjectivesPanel data={data} />
                     <ForecastChart data={data} />
@@ -49,7 +49,7 @@ export function ProgressScreen(): ReactElement {
                     <ReadinessPanel data={data} />
                     <ExamHistoryPanel />
                 </Columns>
-            </AfterFirstPaint>
+            </Deferred>
         </Screen>
     );
 }

@@ -12,9 +12,9 @@ import { computeQuizResult } from '../../lib/study/quizResult';
 import type { QuizAnswer } from '../../lib/study/quizSession';
 import { encodeScope } from '../../lib/study/scopeParams';
 import { navigateBack, openObjective } from '../shell/navigation';
-import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
+import { Deferred } from '../ui/Deferred';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { LinkRow } from '../ui/LinkRow';
 import { Metric, MetricRow } from '../ui/Metric';
@@ -94,9 +94,9 @@ export function QuizSummary({ answers, unansweredCount, onContinue }: QuizSummar
                 </RowGroup>
             )}
             {canStudyMisses && (
-                <AfterFirstPaint>
+                <Deferred>
                     <MissedQuestionGroup questions={result.missedQuestions} />
-                </AfterFirstPaint>
+                </Deferred>
             )}
         </Screen>
     );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { SyncSection } from '../sync/SyncSection';
-import { AfterFirstPaint } from '../ui/AfterFirstPaint';
+import { Deferred } from '../ui/Deferred';
 import { PageTitle } from '../ui/PageTitle';
 import { Screen } from '../ui/Screen';
 import { AboutSection } from './AboutSection';
@@ -17,12 +17,12 @@ export function SettingsScreen(): ReactElement {
             <StudySection />
             <ReminderSection />
             <SyncSection />
-            <AfterFirstPaint>
+            <Deferred>
                 <AppearanceSection />
                 <PurchaseSection />
                 <DataSection />
                 <AboutSection />
-            </AfterFirstPaint>
+            </Deferred>
         </Screen>
     );
 }

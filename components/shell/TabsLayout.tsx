@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { enableScreens } from 'react-native-screens';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { BottomBar } from './BottomBar';
+import { TabContent } from './TabContent';
 
 // On by default on phones. In a browser it takes hidden tabs out of the layout and the keyboard order.
 enableScreens();
@@ -14,11 +15,27 @@ export function TabsLayout(): ReactElement {
     const insets = useSafeAreaInsets();
     const screenInsets = useMemo(() => (isTablet ? insets : { ...insets, bottom: 0 }), [insets, isTablet]);
     return (
-        <>
-            <SafeAreaInsetsContext value={screenInsets}>
-                <Tabs tabBar={() => null} screenOptions={{ headerShown: false }} />
-            </SafeAreaInsetsContext>
-            {!isTablet && <BottomBar />}
-        </>
+        <SafeAreaInsetsContext value={screenInsets}>
+            <Tabs
+                screenOptions={{ headerShown: false }}
+                tabBar={({ state }) =>
+                    !isTablet && (
+                        <BottomBar selectedRouteName={getSelectedRouteName(state)} bottomInset={insets.bottom} />
+                    )
+                }
+                screenLayout={({ route, navigation, children }) => (
+                    <TabContent
+                        routeName={route.name}
+                        isSelected={route.name === getSelectedRouteName(navigation.getState())}
+                    >
+                        {children}
+                    </TabContent>
+                )}
+            />
+        </SafeAreaInsetsContext>
     );
+}
+
+function getSelectedRouteName({ routes, index }: { routes: readonly { name: string }[]; index: number }): string {
+    return routes[index].name;
 }

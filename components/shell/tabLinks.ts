@@ -7,14 +7,15 @@ import Settings from 'lucide-react-native/icons/settings';
 
 export interface TabLink {
     path: string;
+    routeName: string;
     label: string;
     icon: LucideIcon;
 }
 
 export const TAB_LINKS: readonly TabLink[] = [
-    { path: '/', label: 'Home', icon: House },
-    { path: '/domains', label: 'Domains', icon: Layers },
-    { path: '/search', label: 'Search', icon: Search },
-    { path: '/progress', label: 'Progress', icon: ChartColumn },
-    { path: '/settings', label: 'Settings', icon: Settings },
+    { path: '/', routeName: 'index', label: 'Home', icon: House },
+    { path: '/domains', routeName: 'domains', label: 'Domains', icon: Layers },
+    { path: '/search', routeName: 'search', label: 'Search', icon: Search },
+    { path: '/progress', routeName: 'progress', label: 'Progress', icon: ChartColumn },
+    { path: '/settings', routeName: 'settings', label: 'Settings', icon: Settings },
 ];

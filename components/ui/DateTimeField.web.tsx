@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FONT_FAMILY } from '../../constants/fonts';
 import { CORNER, MIN_TOUCH_SIZE, SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
-import { AfterFirstPaint } from './AfterFirstPaint';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import type { DateTimeFieldProps } from './DateTimeField';
 import { Text } from './Text';
 
@@ -13,6 +13,7 @@ const MAX_DATE = '2099-12-31';
 /** The browser's date or time input. A half-typed or out-of-range value stays a draft and is not saved. */
 export function DateTimeField({ label, mode, value, minimum, onChange }: DateTimeFieldProps): ReactElement {
     const palette = usePalette();
+    const hasPainted = useHasPainted();
     const [draft, setDraft] = useState<{ text: string; error: string } | null>(null);
 
     function handleChange({ target }: ChangeEvent<HTMLInputElement>): void {
@@ -25,8 +26,7 @@ export function DateTimeField({ label, mode, value, minimum, onChange }: DateTim
     return (
         <View style={styles.field}>
             {/* A browser takes a while to build its first date input. */}
-            <AfterFirstPaint>
-                {' '}
+            {hasPainted && (
                 <input
                     required
                     type={mode}
@@ -44,7 +44,7 @@ export function DateTimeField({ label, mode, value, minimum, onChange }: DateTim
                         colorScheme: palette.scheme,
                     }}
                 />
-            </AfterFirstPaint>
+            )}
             {draft?.error ? (
                 <Text role="alert" variant="caption" tone="negative" style={styles.error}>
                     Not saved. {draft.error}

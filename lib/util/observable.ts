@@ -1,7 +1,10 @@
+/** Adds `listener`, and returns the function that removes it. */
+export type Subscribe = (listener: () => void) => () => void;
+
 /** The shape that `useSyncExternalStore` reads. */
 export interface Observable<State> {
     getState(): State;
-    subscribe(listener: () => void): () => void;
+    subscribe: Subscribe;
 }
 
 export interface MutableObservable<State> extends Observable<State> {

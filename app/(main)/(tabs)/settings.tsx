@@ -1,11 +1,1 @@
-import type { ReactElement } from 'react';
-import { SettingsScreen } from '../../../components/settings/SettingsScreen';
-import { WhileTabSelected } from '../../../components/shell/WhileTabSelected';
-
-export default function SettingsRoute(): ReactElement {
-    return (
-        <WhileTabSelected>
-            <SettingsScreen />
-        </WhileTabSelected>
-    );
-}
+export { SettingsScreen as default } from '../../../components/settings/SettingsScreen';
