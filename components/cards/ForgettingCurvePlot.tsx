@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { LineChart } from 'react-native-chart-kit/v2';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useResource } from '../../hooks/useContent';
 import type { CurvePoint } from '../../lib/cardHistory/forgettingCurve';
 import { formatPercent } from '../../lib/format/numbers';
 import { formatDayLabel } from '../../lib/format/studyDays';
 import { getStudyDay, type StudyTime } from '../../lib/scheduling/studyDay';
 import type { ChartSize } from '../charts/ChartFrame';
+import { chartKitResource } from '../charts/chartKitResource';
 import { getChartTheme } from '../charts/chartTheme';
 
 /** Each gives round ticks up to 100%. The highest one that holds the whole curve is used. */
@@ -27,6 +28,7 @@ export const ForgettingCurvePlot = memo(function ForgettingCurvePlot({
     width,
     height,
 }: ForgettingCurvePlotProps): ReactElement {
+    const { LineChart } = useResource(chartKitResource);
     const palette = usePalette();
     const lineStyle = { color: palette.foreground.accent, strokeWidth: 2 };
     const axisMinimum = AXIS_MINIMUMS.find((minimum) => points.every((point) => point.retrievability >= minimum)) ?? 0;

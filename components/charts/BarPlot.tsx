@@ -1,9 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
+import type { BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useResource } from '../../hooks/useContent';
 import { formatNumber } from '../../lib/format/numbers';
 import type { ChartSize } from './ChartFrame';
+import { chartKitResource } from './chartKitResource';
 import { getChartTheme } from './chartTheme';
 import { computeValueAxis } from './valueAxis';
 
@@ -39,6 +41,7 @@ export const BarPlot = memo(function BarPlot({
     width,
     height,
 }: BarPlotProps): ReactElement {
+    const { BarChart } = useResource(chartKitResource);
     const theme = getChartTheme(usePalette());
     const axis = computeValueAxis(bars.map((bar) => bar.value));
 

@@ -1,6 +1,9 @@
 import { startTransition, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { SPACE } from '../../constants/theme';
+import { useResourceStatus } from '../../hooks/useResourceStatus';
+import { Banner } from '../ui/Banner';
+import { chartKitResource } from './chartKitResource';
 
 export interface ChartSize {
     width: number;
@@ -15,6 +18,7 @@ interface ChartFrameProps {
 
 /** Reserves a chart's space at once and draws the chart after the first paint, so that nothing jumps. */
 export function ChartFrame({ minHeight, renderChart }: ChartFrameProps): ReactElement {
+    const { value: chartKit, hasFailed, retryLoad } = useResourceStatus(chartKitResource);
     const [size, setSize] = useState<ChartSize | null>(null);
 
     function measureFrame(event: LayoutChangeEvent): void {
@@ -27,7 +31,14 @@ export function ChartFrame({ minHeight, renderChart }: ChartFrameProps): ReactEl
 
     return (
         <View testID="chart-frame" onLayout={measureFrame} style={[styles.frame, { minHeight }]}>
-            <View style={StyleSheet.absoluteFill}>{size && renderChart(size)}</View>
+            {hasFailed && (
+                <Banner
+                    tone="negative"
+                    message="The chart could not be loaded."
+                    action={{ label: 'Try again', onPress: retryLoad }}
+                />
+            )}
+            {chartKit && size && <View style={StyleSheet.absoluteFill}>{renderChart(size)}</View>}
         </View>
     );
 }

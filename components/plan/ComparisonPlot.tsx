@@ -1,9 +1,10 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { LineChart } from 'react-native-chart-kit/v2';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useResource } from '../../hooks/useContent';
 import { formatDayLabel } from '../../lib/format/studyDays';
 import type { StudyDay } from '../../lib/scheduling/studyDay';
 import type { ChartSize } from '../charts/ChartFrame';
+import { chartKitResource } from '../charts/chartKitResource';
 import { getChartTheme } from '../charts/chartTheme';
 
 /** The dashes tell the lines apart without color. */
@@ -38,6 +39,7 @@ export const ComparisonPlot = memo(function ComparisonPlot({
     selectedIndex,
     onSelect,
 }: ComparisonPlotProps): ReactElement {
+    const { LineChart } = useResource(chartKitResource);
     const palette = usePalette();
     const points = useMemo(
         () =>

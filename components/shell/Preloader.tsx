@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import type { StoreLoader } from '../../lib/journal/storeLoader';
+import { chartKitResource } from '../charts/chartKitResource';
 import { GestureWarmup } from '../study/GestureWarmup';
 import { swipeableCardResource } from '../study/swipeableCardResource';
 
@@ -19,7 +20,9 @@ export function Preloader({ storeLoader }: PreloaderProps): ReactElement | null 
         const timeoutId = setTimeout(async () => {
             // After a failure here, the screen that needs a resource loads it again and reports the error.
             await Promise.all(
-                [bank, swipeableCardResource].map(({ load, clearFailure }) => load().catch(clearFailure)),
+                [bank, swipeableCardResource, chartKitResource].map(({ load, clearFailure }) =>
+                    load().catch(clearFailure),
+                ),
             );
             setAreGesturesLoaded(swipeableCardResource.getValue() !== undefined);
             await storeLoader.preloadHistory();
