@@ -1,10 +1,11 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import type { FlatList } from 'react-native';
+import { useDeferredValue, useMemo, useState, type ReactElement, type Ref } from 'react';
+import type { FlatList, ListRenderItemInfo } from 'react-native';
 import type { Card } from '../../lib/content/types';
 import { PanelList } from '../ui/PanelList';
 import { CardMenuSheet } from './CardMenuSheet';
 import { CardRow } from './CardRow';
 
+/** As many as show on a phone. */
 const INITIAL_ROW_COUNT = 4;
 
 interface CardListProps {
@@ -19,14 +20,27 @@ interface CardListProps {
 export function CardList({ cards, showsAnswers, header, ref }: CardListProps): ReactElement {
     // The menu lives outside the rows: the keyboard or a rotation can unmount a row while a report is being typed.
     const [menuCard, setMenuCard] = useState<Card | null>(null);
+    // A keystroke redraws the first rows at once, and the others in a background render.
+    const deferredCards = useDeferredValue(cards);
+    const drawnCards = useMemo(
+        () => [...cards.slice(0, INITIAL_ROW_COUNT), ...deferredCards.slice(INITIAL_ROW_COUNT, cards.length)],
+        [cards, deferredCards],
+    );
+    const deferredShowsAnswers = useDeferredValue(showsAnswers);
+
+    function renderRow({ item, index }: ListRenderItemInfo<Card>): ReactElement {
+        const showsAnswer = index < INITIAL_ROW_COUNT ? showsAnswers : deferredShowsAnswers;
+        return <CardRow card={item} showsAnswer={showsAnswer} onOpenMenu={setMenuCard} />;
+    }
+
     return (
         <>
             <PanelList
                 ref={ref}
-                data={cards}
+                data={drawnCards}
                 // Index keys let a keystroke update the rows in place, which costs less than mounting new ones.
                 keyExtractor={(_card, index) => String(index)}
-                renderItem={({ item }) => <CardRow card={item} showsAnswer={showsAnswers} onOpenMenu={setMenuCard} />}
+                renderItem={renderRow}
                 ListHeaderComponent={header}
                 initialNumToRender={INITIAL_ROW_COUNT}
             />

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useSearchResults } from '../../hooks/useSearchResults';
 import { NO_FILTERS } from '../../lib/search/cardFilters';
 import { isBlankQuery } from '../../lib/search/query';
@@ -16,9 +16,7 @@ export const SearchScreen = memo(function SearchScreen(): ReactElement {
     const [query, setQuery] = useState('');
     const [scope, setScope] = useState<SearchScope>('cards');
     const [filters, setFilters] = useState(NO_FILTERS);
-    // The field echoes each keystroke at once, and the memoized results follow in a background render.
-    const deferredQuery = useDeferredValue(query);
-    const { value: results, hasFailed, retryLoad } = useSearchResults(deferredQuery);
+    const { value: results, hasFailed, retryLoad } = useSearchResults(query);
 
     return (
         <Screen scrolls={false}>
@@ -40,7 +38,7 @@ export const SearchScreen = memo(function SearchScreen(): ReactElement {
             {results && scope === 'cards' && (
                 <CardResults
                     results={results}
-                    hasQuery={!isBlankQuery(deferredQuery)}
+                    hasQuery={!isBlankQuery(query)}
                     filters={filters}
                     onChangeFilters={setFilters}
                     onChangeScope={setScope}

@@ -1,8 +1,11 @@
 import type { default as MiniSearch, Query, SearchResult } from 'minisearch';
 import { createRange } from '../util/collections';
+import type { SearchFields } from './documents';
 import type { Word } from './tokenizer';
 
 const MIN_PREFIX_LENGTH = 2;
+/** Two letters start some word of nearly every card, so they are a prefix only in these fields. */
+const SHORT_PREFIX_FIELDS: (keyof SearchFields)[] = ['answer', 'topic'];
 /** MAC is not the start of "machine", but CERT usually is the start of "certificate". */
 const MIN_ACRONYM_PREFIX_LENGTH = 4;
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
@@ -14,7 +17,14 @@ export function findWordMatches(engine: MiniSearch, word: Word, acronyms: Readon
     const spellings = acronyms.has(term) ? [term] : [...new Set([term, removePluralSuffix(term)])];
     const prefix = (spelling: string): boolean =>
         spelling.length >= (acronyms.has(spelling) ? MIN_ACRONYM_PREFIX_LENGTH : MIN_PREFIX_LENGTH);
-    const matches = engine.search({ queries: spellings }, { prefix });
+    const queries =
+        term.length > MIN_PREFIX_LENGTH
+            ? spellings
+            : [
+                  { queries: spellings, prefix: false },
+                  { queries: spellings, fields: SHORT_PREFIX_FIELDS },
+              ];
+    const matches = engine.search({ queries }, { prefix });
     if (word.length === 1) {
         return matches;
     }
