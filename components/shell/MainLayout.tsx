@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, useNavigation, useRoute } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,11 +9,14 @@ import { Sidebar } from './Sidebar';
 /** The screens that keep the sidebar beside them on a tablet. */
 export function MainLayout(): ReactElement {
     const isTablet = useIsTablet();
+    const isAboveSession = useIsAboveSession();
+    // The sidebar's links would leave the session open beneath the screen that they lead to.
+    const hasSidebar = isTablet && !isAboveSession;
     const insets = useSafeAreaInsets();
-    const screenInsets = useMemo(() => (isTablet ? { ...insets, left: 0 } : insets), [insets, isTablet]);
+    const screenInsets = useMemo(() => (hasSidebar ? { ...insets, left: 0 } : insets), [insets, hasSidebar]);
     return (
         <View style={styles.split}>
-            {isTablet && <Sidebar />}
+            {hasSidebar && <Sidebar />}
             <View style={layout.fill}>
                 <SafeAreaInsetsContext value={screenInsets}>
                     <Stack screenOptions={{ headerShown: false }} />
@@ -21,6 +24,15 @@ export function MainLayout(): ReactElement {
             </View>
         </View>
     );
+}
+
+/** True for a second copy of this layout, which a link in a quiz's summary pushes above the quiz. */
+function useIsAboveSession(): boolean {
+    const { key, name } = useRoute();
+    const firstCopy = useNavigation()
+        .getState()
+        ?.routes.find((route) => route.name === name);
+    return firstCopy !== undefined && firstCopy.key !== key;
 }
 
 const styles = StyleSheet.create({
