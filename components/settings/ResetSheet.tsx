@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useSetting } from '../../hooks/useRecord';
 import { useResetProgress } from '../../hooks/useResetProgress';
 import { Banner } from '../ui/Banner';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -12,6 +13,7 @@ interface ResetSheetProps {
 
 export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
     const { resetsAllDevices, resetProgress } = useResetProgress();
+    const isSyncEnabled = useSetting('syncEnabled');
     const [typedText, setTypedText] = useState('');
     const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
     const isConfirmed = typedText.trim() === CONFIRMATION_WORD;
@@ -46,7 +48,14 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
             onCancel={handleCancel}
         >
             {resetsAllDevices && (
-                <Banner tone="caution" message="You are signed in, so every device on your account is reset." />
+                <Banner
+                    tone="caution"
+                    message={
+                        isSyncEnabled
+                            ? 'You are signed in, so every device on your account is reset.'
+                            : 'You are signed in with sync off. Your other devices are reset when you turn it on again. To reset only this device, sign out first.'
+                    }
+                />
             )}
             <Input
                 label={`Type ${CONFIRMATION_WORD} to confirm`}
