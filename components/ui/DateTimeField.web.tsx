@@ -4,6 +4,7 @@ import { FONT_FAMILY } from '../../constants/fonts';
 import { CORNER, MIN_TOUCH_SIZE, SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useHasPainted } from '../../hooks/useHasPainted';
+import { formatLocalValue } from '../../lib/format/dates';
 import type { DateTimeFieldProps } from './DateTimeField';
 import { Text } from './Text';
 
@@ -14,13 +15,13 @@ const MAX_DATE = '2099-12-31';
 export function DateTimeField({ label, mode, value, minimum, onChange }: DateTimeFieldProps): ReactElement {
     const palette = usePalette();
     const hasPainted = useHasPainted();
-    const [draft, setDraft] = useState<{ text: string; error: string } | null>(null);
+    const [draft, setDraft] = useState<{ text: string; error: string; initialValue: string } | null>(null);
 
     function handleChange({ target }: ChangeEvent<HTMLInputElement>): void {
-        setDraft({ text: target.value, error: target.validationMessage });
-        if (target.validity.valid) {
-            onChange(target.value);
-        }
+        const initialValue = draft?.initialValue ?? value;
+        setDraft({ text: target.value, error: target.validationMessage, initialValue });
+        // Typing June 31 passes through June 3, which must not stay saved.
+        onChange(target.validity.valid ? target.value : initialValue);
     }
 
     return (
@@ -47,7 +48,7 @@ export function DateTimeField({ label, mode, value, minimum, onChange }: DateTim
             )}
             {draft?.error ? (
                 <Text role="alert" variant="caption" tone="negative" style={styles.error}>
-                    Not saved. {draft.error}
+                    Not saved, so it stays {formatLocalValue(mode, value)}. {draft.error}
                 </Text>
             ) : null}
         </View>
