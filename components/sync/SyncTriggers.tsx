@@ -6,16 +6,20 @@ import { useIsInSession } from '../../hooks/useIsInSession';
 import { useSetting } from '../../hooks/useRecord';
 import type { SyncClient } from '../../lib/sync/syncClient';
 import type { NetworkMonitor } from '../../lib/sync/syncService';
+import { MINUTE_MS } from '../../lib/util/time';
 
 /** Collects a run of edits, such as taps on a stepper, into one sync. */
 const CHANGE_DEBOUNCE_MS = 1000;
+
+/** Brings another device's reviews to an app that stays open. */
+const POLL_INTERVAL_MS = MINUTE_MS;
 
 interface SyncTriggersProps {
     client: SyncClient;
     networkMonitor: NetworkMonitor;
 }
 
-/** Mounted while sync is on. Syncs at launch, on foreground, on reconnect, and after a session or an edit. */
+/** While sync is on, syncs at launch, on foreground, on reconnect, after a session or an edit, and when idle. */
 export function SyncTriggers({ client, networkMonitor }: SyncTriggersProps): null {
     const store = useUserStore();
     const showToast = useToast();
@@ -49,6 +53,19 @@ export function SyncTriggers({ client, networkMonitor }: SyncTriggersProps): nul
         const timeoutId = setTimeout(client.syncUnsentChanges, CHANGE_DEBOUNCE_MS);
         return () => clearTimeout(timeoutId);
     }, [client, isInSession, progress, settingsUpdatedAt]);
+
+    useEffect(() => {
+        // After a failure, the client's own backoff decides when to retry.
+        if (isInSession || failure !== null) {
+            return;
+        }
+        const intervalId = setInterval(() => {
+            if (AppState.currentState === 'active') {
+                void client.requestSync();
+            }
+        }, POLL_INTERVAL_MS);
+        return () => clearInterval(intervalId);
+    }, [client, isInSession, failure]);
 
     useEffect(() => {
         if (failure === 'unauthorized') {
