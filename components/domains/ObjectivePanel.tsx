@@ -43,7 +43,7 @@ export function ObjectivePanel({ objective }: ObjectivePanelProps): ReactElement
             {readyCount > 0 ? (
                 <Button label={`Study ${formatCount(readyCount, 'card')}`} onPress={() => openStudySession(scope)} />
             ) : (
-                <Banner tone="positive" message={`All caught up. ${getCaughtUpMessage(data, scope)}`} />
+                <Banner tone="info" message={`Nothing is due here. ${getCaughtUpMessage(data, scope)}`} />
             )}
             <ButtonRow>
                 <QuizButton scope={scope} />

@@ -1,8 +1,10 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Coffee from 'lucide-react-native/icons/coffee';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
+import { useReturnToHome } from '../../hooks/useReturnToHome';
 import { useStudyTime } from '../../hooks/useStudyData';
 import { formatDuration } from '../../lib/format/durations';
 import { formatCount, formatNumber, formatPercent } from '../../lib/format/numbers';
@@ -15,6 +17,7 @@ import type { StudyData, StudyScope } from '../../lib/study/studyData';
 import { navigateBack } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
+import { IconButton } from '../ui/IconButton';
 import { Metric, MetricRow } from '../ui/Metric';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
@@ -41,15 +44,19 @@ export function StudySummary({
     const data = { ...sessionData, time: useStudyTime() };
     const readyCount = buildSessionQueue(data, scope, logs).length;
     const totals = computeSessionTotals(logs);
+    const returnToHome = useReturnToHome();
+    const header = isNarrowScope(scope) && (
+        <IconButton icon={ArrowLeft} label="Back" onPress={navigateBack} style={styles.backButton} />
+    );
     const footer = (
         <DoubleTapGuard>
             {totals && <Button variant="text" label="Undo last grade" onPress={onUndo} />}
             {readyCount > 0 && <Button variant="outlined" label="Continue" onPress={onContinue} />}
-            <Button label="Finish" onPress={navigateBack} />
+            <Button label="Finish" onPress={returnToHome} />
         </DoubleTapGuard>
     );
     return (
-        <Screen footer={footer}>
+        <Screen header={header} footer={footer}>
             <View style={styles.center}>
                 <StatusMessage headingLevel={1} {...describeSessionEnd(data, scope, readyCount, logs.length > 0)} />
                 {totals && (
@@ -67,6 +74,10 @@ export function StudySummary({
     );
 }
 
+function isNarrowScope({ objectiveId, cardIds }: StudyScope): boolean {
+    return objectiveId !== undefined || cardIds !== undefined;
+}
+
 function describeSessionEnd(
     data: StudyData,
     scope: StudyScope,
@@ -77,8 +88,8 @@ function describeSessionEnd(
         const message = `${formatCount(readyCount, 'card is', 'cards are')} ready when you are.`;
         return { icon: Coffee, title: 'Session summary', message };
     }
-    // Finishing a chosen set, such as the 50 most overdue, can leave other cards due.
-    const otherDueCount = scope.cardIds && hasGrades ? getDueCards(data).length : 0;
+    // Finishing an objective, or a chosen set such as the 50 most overdue, can leave other cards due.
+    const otherDueCount = isNarrowScope(scope) && hasGrades ? getDueCards(data).length : 0;
     if (otherDueCount > 0) {
         const message = `${formatCount(otherDueCount, 'other card is', 'other cards are')} still due.`;
         return { icon: CircleCheck, tone: 'positive', title: 'Session complete', message };
@@ -87,5 +98,6 @@ function describeSessionEnd(
 }
 
 const styles = StyleSheet.create({
+    backButton: { alignSelf: 'flex-start', marginLeft: -SPACE.md },
     center: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md },
 });
