@@ -1,10 +1,9 @@
 import { isReviewLog } from '../../lib/journal/entries';
 import { formatStudyDay, getStudyDay } from '../../lib/scheduling/studyDay';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../lib/util/time';
-import { getButton, getHeading, openTab, readSavedStore } from './support/appDriver';
+import { getButton, getHeading, getRow, openTab, readSavedStore } from './support/appDriver';
 import { answerItem, openSubmitSheet, paidForm } from './support/examDriver';
 import { expect } from './support/fixtures';
-import { getRow } from './support/settingsDriver';
 import { getSyncStatus, signIn } from './support/syncDriver';
 import { test } from './support/syncFixtures';
 
@@ -62,7 +61,7 @@ test('a candidate prepares for 60 days, and both devices hold every review', asy
 
     async function applyPlan() {
         await getRow(phone, 'Exam plan').click();
-        await getRow(phone, '(Make a|Update) plan').click();
+        await getRow(phone, /^(Make a|Update) plan/).click();
         await getButton(phone, 'Apply plan').click();
         await expect(phone.getByText('Your plan: 30 minutes a day')).toBeVisible();
     }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../../lib/util/time';
 import { bank } from '../support/builtContent';
 import { gradeCard } from '../support/testStore';
 import { getButton, getHeading, getShownCard, gradeShownCard, launchApp, openTab } from './support/appDriver';
+import { getCardRow } from './support/cardDriver';
 import { expect, test } from './support/fixtures';
 import { answerShownQuestion, startQuiz } from './support/quizDriver';
 
@@ -10,10 +11,6 @@ const objective = bank.objectives.find(({ id }) => id === '1.3');
 const objectiveName = `${objective.id} ${objective.title}`;
 const objectivePath = `/objective/${objective.id}`;
 const objectiveCards = bank.cards.filter((card) => card.objectiveId === objective.id);
-
-function getCardRow(page, card) {
-    return page.getByTestId('card-row').filter({ hasText: card.prompt });
-}
 
 function getStudyButton(page) {
     return page.getByRole('button', { name: /^Study \d+ cards?$/ });

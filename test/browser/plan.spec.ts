@@ -1,7 +1,7 @@
 import { applyPlan, findLatestPlan } from '../../lib/plan/studyPlan';
 import { SETTINGS_RECORD } from '../../lib/settings/settings';
 import { createPlan, formatDateInDays } from '../support/planFixtures';
-import { getButton, getHeading, launchApp, readSavedStore } from './support/appDriver';
+import { getButton, getHeading, getRow, launchApp, readSavedStore } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
 const settings = { examDate: formatDateInDays(60) };
@@ -28,9 +28,7 @@ test('applying a plan saves the proposed settings', async ({ page }) => {
     const desiredRetention = (await readProposedValue(page, 'Desired retention')) / 100;
     await getButton(page, 'Apply plan').click();
 
-    await expect(page.getByRole('button', { name: /^Exam plan/ })).toContainText(
-        /On track.*Your plan: 45 minutes a day/,
-    );
+    await expect(getRow(page, 'Exam plan')).toContainText(/On track.*Your plan: 45 minutes a day/);
     expect((await readSavedStore(page)).getRecord(SETTINGS_RECORD)).toMatchObject({ newPerDay, desiredRetention });
 });
 

@@ -5,7 +5,7 @@ import { bank } from '../support/builtContent';
 import { formatDateInDays } from '../support/planFixtures';
 import { TEST_START_TIME } from '../support/testClock';
 import { gradeCard } from '../support/testStore';
-import { getButton, getHeading, getShownCard, gradeShownCard, launchApp } from './support/appDriver';
+import { getButton, getHeading, getRow, getShownCard, gradeShownCard, launchApp } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
 const orderedCards = getNewCardOrder(bank);
@@ -16,10 +16,6 @@ async function learnCards({ store, clock }, cards, daysAgo) {
     for (const card of cards) {
         await gradeCard(store, card.id, EASY);
     }
-}
-
-function getPacePanel(page) {
-    return page.getByRole('button', { name: /^Exam plan/ });
 }
 
 test.describe('onboarding with an exam in 60 days', () => {
@@ -51,12 +47,12 @@ test('Home says that 20 a day will not finish 300 cards in 10 days, and what wou
         settings: { examDate: formatDateInDays(10), newPerDay: 20 },
         prepare: (context) => learnCards(context, orderedCards.slice(0, -300), 1),
     });
-    await expect(getPacePanel(page)).toContainText(/will not finish.*100 cards unseen.*30 new cards a day/);
+    await expect(getRow(page, 'Exam plan')).toContainText(/will not finish.*100 cards unseen.*30 new cards a day/);
 });
 
 test('Home tells a free user that the pace covers Domain 1 only', async ({ page }) => {
     await launchApp(page, { settings: { examDate: formatDateInDays(60) } });
-    await expect(getPacePanel(page)).toContainText('This is Domain 1 only, 12% of the exam.');
+    await expect(getRow(page, 'Exam plan')).toContainText('This is Domain 1 only, 12% of the exam.');
 });
 
 test.describe('after two weeks away with 400 cards due', () => {

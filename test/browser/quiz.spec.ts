@@ -3,6 +3,7 @@ import { DAY_MS } from '../../lib/util/time';
 import { bank } from '../support/builtContent';
 import { gradeCard } from '../support/testStore';
 import { getButton, getHeading, getShownCard, launchApp, readSavedStore } from './support/appDriver';
+import { runCardAction } from './support/cardDriver';
 import { doubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 import { answerShownQuestion, getQuizOptions, getWrongOption, startQuiz } from './support/quizDriver';
@@ -171,8 +172,7 @@ test('keys 1 to 4 choose the option at that position, and Enter moves on', async
 test('suspending the question on screen replaces it', async ({ page }) => {
     await launchApp(page, { path: '/quiz' });
     const card = await getShownCard(page);
-    await getButton(page, 'Card options').click();
-    await getButton(page, 'Suspend').click();
+    await runCardAction(page, 'Suspend');
     await expect(page.getByTestId('prompt')).not.toHaveText(card.prompt);
     await expect(page.getByText('1 of 10', { exact: true })).toBeVisible();
 });

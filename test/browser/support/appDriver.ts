@@ -38,13 +38,22 @@ export function getHeading(page, name) {
     return page.getByRole('heading', { name, exact: true });
 }
 
+/** Matches part of the text, because a row holds its title, its detail and its value. */
+export function getRow(page, text) {
+    return page.getByRole('button').filter({ hasText: text });
+}
+
+export function getPrompt(page) {
+    return page.getByTestId('prompt').filter({ visible: true });
+}
+
 export async function openTab(page, name) {
     await page.getByRole('tab', { name }).click();
 }
 
 /** The bank's card whose prompt is on screen. */
 export async function getShownCard(page) {
-    const prompt = await page.getByTestId('prompt').filter({ visible: true }).textContent();
+    const prompt = await getPrompt(page).textContent();
     return bank.cards.find((card) => card.prompt === prompt);
 }
 

@@ -10,10 +10,6 @@ export const freeForm = forms.find((form) => form.free);
 export const paidForm = forms.find((form) => !form.free);
 export const exercises = readBuiltContent('exercises');
 
-export function getPrompt(page) {
-    return page.getByTestId('prompt').filter({ visible: true });
-}
-
 export function getOption(page, item, optionIndex) {
     return item.type === 'choice'
         ? page.getByRole('radio', { name: item.options[optionIndex], exact: true })
@@ -31,10 +27,6 @@ export async function answerItem(page, item, { response = getAnswerKey(item), ac
             await fillOpenBlank(page, item, response, activate);
         }
     }
-}
-
-export function getRow(page, text) {
-    return page.getByRole('button').filter({ hasText: text });
 }
 
 export async function jumpToQuestion(page, itemIndex) {

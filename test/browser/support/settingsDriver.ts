@@ -1,11 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { getButton, getHeading, openTab } from './appDriver';
-
-/** A row's accessible name is its title followed by its detail. */
-export function getRow(page, title) {
-    return page.getByRole('button', { name: new RegExp(`^${title}`) });
-}
+import { getButton, getHeading, getRow, openTab } from './appDriver';
 
 /** Resets from Settings, accepts Onboarding's defaults and waits for Home. */
 export async function resetAndOnboard(page) {
