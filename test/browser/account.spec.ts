@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { MINUTE_MS } from '../../lib/util/time';
-import { getButton, getHeading, gradeShownCard, readSavedStore } from './support/appDriver';
+import { getButton, getHeading, gradeShownCard, readSavedEntries } from './support/appDriver';
 import { expect } from './support/fixtures';
 import { getSyncStatus, getSyncSwitch, requestCode, signIn, submitCode, submitEmail } from './support/syncDriver';
 import { test } from './support/syncFixtures';
@@ -13,10 +13,6 @@ async function confirmAccountAction(page, name) {
     await page.getByRole('button', { name: /^Account/ }).click();
     await getButton(page, name).click();
     await getButton(page.getByRole('dialog'), name).click();
-}
-
-async function expectSavedEntryCount(page, expectedCount) {
-    expect(await (await readSavedStore(page)).readEntries()).toHaveLength(expectedCount);
 }
 
 test('an invalid address gets an error beside the field', async ({ page }) => {
@@ -54,7 +50,7 @@ test('a lost token asks for sign-in and deletes nothing', async ({ page, mailCat
     await expect(page.getByLabel('Email address')).toHaveValue(email);
     await submitCode(page, await requestCode(page, mailCatcher, email));
     await expect(getSyncStatus(page, 'Up to date')).toBeVisible();
-    await expectSavedEntryCount(page, REVIEW_COUNT);
+    expect(await readSavedEntries(page)).toHaveLength(REVIEW_COUNT);
 });
 
 for (const action of ['Sign out', 'Delete account']) {
@@ -65,7 +61,7 @@ for (const action of ['Sign out', 'Delete account']) {
         expect((await deletion).status()).toBe(204);
         await expect(getSyncSwitch(page)).not.toBeChecked();
         await expect(page.getByText('You are not signed in')).toBeVisible();
-        await expectSavedEntryCount(page, REVIEW_COUNT);
+        expect(await readSavedEntries(page)).toHaveLength(REVIEW_COUNT);
     });
 }
 
@@ -82,11 +78,11 @@ test("another account's data is removed only after a confirmation that counts un
     await page.goto('/sign-in');
     await submitCode(page, await requestCode(page, mailCatcher, `other-${email}`));
     await expect(page.getByRole('dialog')).toContainText('1 unsynced review will be lost');
-    await expectSavedEntryCount(page, REVIEW_COUNT + 1);
+    expect(await readSavedEntries(page)).toHaveLength(REVIEW_COUNT + 1);
 
     await getButton(page, 'Remove and sign in').click();
     await expect(getSyncStatus(page, 'Up to date')).toBeVisible();
-    await expectSavedEntryCount(page, 0);
+    expect(await readSavedEntries(page)).toHaveLength(0);
 });
 
 test('the sign-in and account screens have no accessibility violations', async ({ page, mailCatcher, email }) => {

@@ -4,13 +4,12 @@ import { REPORTS_RECORD } from '../../lib/reports/reports';
 import { SETTINGS_RECORD } from '../../lib/settings/settings';
 import { readBrowserStorage } from '../../scripts/browserStorage';
 import { exportBackupText, openPopulatedStore } from '../support/backupFiles';
-import { getButton, getHeading, launchApp, readSavedStore } from './support/appDriver';
+import { getButton, getHeading, getRow, launchApp, readSavedProgress, readSavedStore } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 import {
     chooseBackupFile,
     confirmRestore,
     exportBackup,
-    getRow,
     openBackupScreen,
     resetAndOnboard,
 } from './support/settingsDriver';
@@ -42,7 +41,7 @@ async function expectIntermediateProgress(page, label) {
 
 test('a backup restored after a reset brings the progress and settings back', async ({ page }) => {
     await launchApp(page, { reviewCount: 300, settings: { newPerDay: 35 } });
-    const expected = (await readSavedStore(page)).getProgress();
+    const expected = await readSavedProgress(page);
     await openBackupScreen(page);
     const backup = await exportBackup(page);
     await getButton(page, 'Back').click();
@@ -128,7 +127,7 @@ test('a file over 50 MB is refused', async ({ page }, testInfo) => {
 test('100,000 reviews export and restore with progress bars', async ({ page }) => {
     test.slow();
     await launchApp(page, { path: '/backup', pro: true, reviewCount: 100_000 });
-    const expected = (await readSavedStore(page)).getProgress();
+    const expected = await readSavedProgress(page);
     await page.evaluate(recordProgressValues);
     const backup = await exportBackup(page);
     await expectIntermediateProgress(page, 'Preparing the backup');
@@ -139,5 +138,5 @@ test('100,000 reviews export and restore with progress bars', async ({ page }) =
     await confirmRestore(page);
     await expectIntermediateProgress(page, 'Checking the file');
     await expectIntermediateProgress(page, 'Restoring');
-    expect((await readSavedStore(page)).getProgress()).toEqual(expected);
+    expect(await readSavedProgress(page)).toEqual(expected);
 });

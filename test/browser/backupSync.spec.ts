@@ -1,10 +1,9 @@
-import { getButton, readSavedStore } from './support/appDriver';
+import { getButton, getRow, readSavedProgress } from './support/appDriver';
 import { expect } from './support/fixtures';
 import {
     chooseBackupFile,
     confirmRestore,
     exportBackup,
-    getRow,
     openBackupScreen,
     resetAndOnboard,
 } from './support/settingsDriver';
@@ -12,7 +11,7 @@ import { signIn } from './support/syncDriver';
 import { test } from './support/syncFixtures';
 
 async function readCardStates(page) {
-    return (await readSavedStore(page)).getProgress().cardStates;
+    return (await readSavedProgress(page)).cardStates;
 }
 
 /** Repeats the sync, because the other device uploads in the background. */

@@ -5,17 +5,17 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/util/time';
 import { bank } from '../support/builtContent';
 import { startAnsweredSitting } from '../support/examFixtures';
 import { TEST_START_TIME } from '../support/testClock';
-import { getButton, getHeading, launchApp, openTab, readSavedStore } from './support/appDriver';
 import {
-    answerItem,
-    freeForm,
-    getOption,
+    getButton,
+    getHeading,
     getPrompt,
     getRow,
-    jumpToQuestion,
-    openSubmitSheet,
-    paidForm,
-} from './support/examDriver';
+    launchApp,
+    openTab,
+    readSavedProgress,
+    readSavedStore,
+} from './support/appDriver';
+import { answerItem, freeForm, getOption, jumpToQuestion, openSubmitSheet, paidForm } from './support/examDriver';
 import { expect, test } from './support/fixtures';
 import { failStorageWrites } from './support/storageFaults';
 
@@ -35,7 +35,7 @@ async function readSavedSitting(page) {
 }
 
 async function readSavedResults(page) {
-    return listExamResults((await readSavedStore(page)).getProgress());
+    return listExamResults(await readSavedProgress(page));
 }
 
 async function answerItems(page, items) {

@@ -1,7 +1,7 @@
 import { findNextExercise } from '../../lib/exam/exercises';
 import { getAnswerKey, listTableBlanks } from '../../lib/exam/scoring';
-import { getButton, launchApp, readSavedStore, scaleText } from './support/appDriver';
-import { activateByKeyboard, answerItem, exercises, getOption, getPrompt, getRow } from './support/examDriver';
+import { getButton, getPrompt, getRow, launchApp, readSavedEntries, scaleText } from './support/appDriver';
+import { activateByKeyboard, answerItem, exercises, getOption } from './support/examDriver';
 import { expect, test } from './support/fixtures';
 import { failStorageWrites } from './support/storageFaults';
 
@@ -112,7 +112,7 @@ test('a score that fails to save is reported and can be saved again', async ({ p
 
     await repairStorage();
     await getButton(page, 'Save again').click();
-    await expect.poll(async () => (await readSavedStore(page)).readEntries()).toHaveLength(1);
+    await expect.poll(() => readSavedEntries(page)).toHaveLength(1);
 });
 
 test('Try again starts with no answers', async ({ page }) => {

@@ -1,6 +1,5 @@
-import { SETTINGS_RECORD } from '../../lib/settings/settings';
 import { TEST_START_TIME } from '../support/testClock';
-import { getButton, getHeading, readSavedStore } from './support/appDriver';
+import { getButton, getHeading, readSavedSettings } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
 async function openSetupStep(page, now = TEST_START_TIME) {
@@ -29,7 +28,7 @@ test('the answers are saved, and onboarding does not return', async ({ page }) =
     await page.reload();
 
     await expect(page.getByText('41 days until your exam')).toBeVisible();
-    const settings = (await readSavedStore(page)).getRecord(SETTINGS_RECORD);
+    const settings = await readSavedSettings(page);
     expect(settings).toMatchObject({
         examDate: '2027-04-11',
         newPerDay: 19,
@@ -78,7 +77,7 @@ for (const [timezoneId, now] of [
             await page.getByLabel('Exam date').fill('2027-06-01');
             await getButton(page, 'Get started').click();
             await expect(getHeading(page, 'Today')).toBeVisible();
-            expect((await readSavedStore(page)).getRecord(SETTINGS_RECORD).examDate).toBe('2027-06-01');
+            expect((await readSavedSettings(page)).examDate).toBe('2027-06-01');
         });
     });
 }

@@ -1,7 +1,6 @@
 import { applyPlan, findLatestPlan } from '../../lib/plan/studyPlan';
-import { SETTINGS_RECORD } from '../../lib/settings/settings';
 import { createPlan, formatDateInDays } from '../support/planFixtures';
-import { getButton, getHeading, getRow, launchApp, readSavedStore } from './support/appDriver';
+import { getButton, getHeading, getRow, launchApp, readSavedProgress, readSavedSettings } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
 const settings = { examDate: formatDateInDays(60) };
@@ -29,7 +28,7 @@ test('applying a plan saves the proposed settings', async ({ page }) => {
     await getButton(page, 'Apply plan').click();
 
     await expect(getRow(page, 'Exam plan')).toContainText(/On track.*Your plan: 45 minutes a day/);
-    expect((await readSavedStore(page)).getRecord(SETTINGS_RECORD)).toMatchObject({ newPerDay, desiredRetention });
+    expect(await readSavedSettings(page)).toMatchObject({ newPerDay, desiredRetention });
 });
 
 test('Readiness shows the recall that the applied plan predicted', async ({ page }) => {
@@ -47,7 +46,7 @@ test('leaving a proposal saves nothing', async ({ page }) => {
     await getButton(page, 'Change time').click();
 
     await expect(getButton(page, 'Make a plan')).toBeVisible();
-    expect((await readSavedStore(page)).getRecord(SETTINGS_RECORD)).toMatchObject({
+    expect(await readSavedSettings(page)).toMatchObject({
         newPerDay: 20,
         desiredRetention: 0.9,
     });
@@ -107,5 +106,5 @@ test('a plan can be removed', async ({ page }) => {
     await getButton(page, 'Remove plan').click();
 
     await expect(getButton(page, 'Make a plan')).toBeVisible();
-    expect(findLatestPlan((await readSavedStore(page)).getProgress())).toBeNull();
+    expect(findLatestPlan(await readSavedProgress(page))).toBeNull();
 });

@@ -1,8 +1,7 @@
 import { INERT_PAGE_PATH, writeBrowserStorage } from '../../scripts/browserStorage';
 import { bank } from '../support/builtContent';
-import { getButton, getHeading, launchApp, openTab, readSavedStore } from './support/appDriver';
+import { getButton, getHeading, getRow, launchApp, openTab, readSavedEntries } from './support/appDriver';
 import { expect, test } from './support/fixtures';
-import { getRow } from './support/settingsDriver';
 
 const BUY_LABEL = 'Buy for $19.99';
 const PAID_TITLES = bank.domains.filter(({ free }) => !free).map(({ order, title }) => `${order} ${title}`);
@@ -93,5 +92,5 @@ test('a refund locks the paid domains at launch and keeps the progress', async (
     await launchApp(page, { path: '/domains', pro: true, reviewCount: 900, devState: { isOwned: false } });
     await expect(page.getByRole('alert')).toContainText('Your progress is kept.');
     await expect(getRow(page, PAID_TITLES[0])).toBeVisible();
-    expect(await (await readSavedStore(page)).readEntries()).toHaveLength(900);
+    expect(await readSavedEntries(page)).toHaveLength(900);
 });

@@ -2,16 +2,19 @@ import { AGAIN, EASY, GOOD } from '../../lib/scheduling/grade';
 import { DAY_MS } from '../../lib/util/time';
 import { bank } from '../support/builtContent';
 import { gradeCard } from '../support/testStore';
-import { getButton, getHeading, getShownCard, launchApp, readSavedStore } from './support/appDriver';
+import {
+    getButton,
+    getHeading,
+    getShownCard,
+    launchApp,
+    readSavedEntries,
+    readSavedProgress,
+} from './support/appDriver';
 import { runCardAction } from './support/cardDriver';
 import { doubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 import { answerShownQuestion, getQuizOptions, getWrongOption, startQuiz } from './support/quizDriver';
 import { failStorageWrites } from './support/storageFaults';
-
-async function readSavedEntries(page) {
-    return (await readSavedStore(page)).readEntries();
-}
 
 /** Misses the first question, opens the summary, and returns the missed card. */
 async function openSummaryWithOneMiss(page) {
@@ -35,7 +38,7 @@ test('a wrong answer on a review card highlights the correct option and counts a
 
     await expect(page.getByTestId('option-correct')).toContainText(card.answer);
     await expect(page.getByTestId('option-incorrect')).toContainText(getWrongOption(card));
-    const cardState = (await readSavedStore(page)).getProgress().cardStates.get(card.id);
+    const cardState = (await readSavedProgress(page)).cardStates.get(card.id);
     expect(cardState).toMatchObject({ lapses: 1, state: 'relearning' });
 });
 

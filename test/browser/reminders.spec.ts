@@ -1,10 +1,9 @@
 import { getUnlockedCards } from '../../lib/purchase/locks';
 import { GOOD } from '../../lib/scheduling/grade';
-import { SETTINGS_RECORD } from '../../lib/settings/settings';
 import { HOUR_MS } from '../../lib/util/time';
 import { bank } from '../support/builtContent';
 import { gradeCard } from '../support/testStore';
-import { getButton, getHeading, gradeShownCard, launchApp, readSavedStore } from './support/appDriver';
+import { getButton, getHeading, gradeShownCard, launchApp, readSavedSettings } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
 /** Keeps every real Notification that the page creates. */
@@ -47,9 +46,7 @@ test.describe('with permission', () => {
     test('a reminder set 2 minutes ahead arrives once, with the due count', async ({ page }) => {
         await launchWithDueCards(page, 12, { path: '/settings', settings: { reminderTime: '19:00' } });
         await page.getByLabel('Reminder time').fill('12:02');
-        await expect
-            .poll(async () => (await readSavedStore(page)).getRecord(SETTINGS_RECORD).reminderTime)
-            .toBe('12:02');
+        await expect.poll(() => readSavedSettings(page)).toMatchObject({ reminderTime: '12:02' });
         expect(await collectTitlesAfter(page, '00:10')).toEqual([]);
         expect(await collectTitlesAfter(page, '02:00')).toEqual(['12 cards due']);
         expect(await collectTitlesAfter(page, '08:00:00')).toEqual(['12 cards due']);

@@ -1,9 +1,8 @@
-import { SETTINGS_RECORD } from '../../lib/settings/settings';
 import { DATABASE_NAME, OBJECT_STORE_NAME } from '../../platform/browser/storage';
 import { bank } from '../support/builtContent';
-import { getButton, getHeading, launchApp, openTab, readSavedStore } from './support/appDriver';
+import { getButton, getHeading, getRow, launchApp, openTab, readSavedSettings } from './support/appDriver';
 import { expect, test } from './support/fixtures';
-import { getRow, resetAndOnboard } from './support/settingsDriver';
+import { resetAndOnboard } from './support/settingsDriver';
 import { failStorageWrites } from './support/storageFaults';
 
 async function openSettings(page, options = {}) {
@@ -12,7 +11,7 @@ async function openSettings(page, options = {}) {
 }
 
 function expectSavedSettings(page, expected) {
-    return expect.poll(async () => (await readSavedStore(page)).getRecord(SETTINGS_RECORD)).toMatchObject(expected);
+    return expect.poll(() => readSavedSettings(page)).toMatchObject(expected);
 }
 
 /** Holds a transaction open, so that the app's writes wait until the page sets `globalThis.areWritesReleased`. */

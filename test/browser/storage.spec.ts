@@ -1,6 +1,13 @@
 import { INERT_PAGE_PATH, readBrowserStorage, writeBrowserStorage } from '../../scripts/browserStorage';
 import { createSeededValues } from '../support/seedStore';
-import { getButton, getGradeButton, getHeading, gradeShownCard, launchApp, readSavedStore } from './support/appDriver';
+import {
+    getButton,
+    getGradeButton,
+    getHeading,
+    gradeShownCard,
+    launchApp,
+    readSavedEntries,
+} from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
 /** Makes an IndexedDB method throw until the page sets `globalThis.isStorageRepaired`. */
@@ -32,7 +39,7 @@ test('a failed grade is shown and can be repeated', async ({ page }) => {
     await page.evaluate(() => (globalThis.isStorageRepaired = true));
     await getGradeButton(page, 'Good').click();
     await expect(getButton(page, 'Show answer')).toBeVisible();
-    expect(await (await readSavedStore(page)).readEntries()).toHaveLength(1);
+    expect(await readSavedEntries(page)).toHaveLength(1);
 });
 
 test('a failed read is shown, and a retry opens the progress', async ({ page }) => {
@@ -48,7 +55,7 @@ test('a corrupt older chunk is reported and can be set aside', async ({ page }) 
     await launchWithStoredValue(page, 'journal/0', 'corrupt text');
     await getButton(page, 'Set it aside and continue').click();
     await expect(getHeading(page, 'Today')).toBeVisible();
-    expect(await (await readSavedStore(page)).readEntries()).toHaveLength(350);
+    expect(await readSavedEntries(page)).toHaveLength(350);
 });
 
 test('data in a newer format is left alone', async ({ page }) => {

@@ -10,12 +10,12 @@ import {
     getShownCard,
     gradeShownCard,
     launchApp,
-    readSavedStore,
+    readSavedProgress,
 } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
 async function readCardState(page, cardId) {
-    return (await readSavedStore(page)).getProgress().cardStates.get(cardId);
+    return (await readSavedProgress(page)).cardStates.get(cardId);
 }
 
 test('Good on a new card schedules it 10 minutes ahead as learning', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { AGAIN, EASY, GOOD } from '../../lib/scheduling/grade';
 import { bank } from '../support/builtContent';
-import { getButton, getGradeButton, getShownCard, launchApp, readSavedStore, scaleText } from './support/appDriver';
+import { getButton, getGradeButton, getShownCard, launchApp, readSavedEntries, scaleText } from './support/appDriver';
 import { doubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 
@@ -12,7 +12,7 @@ const longestCard = bank.cards.reduce((longest, card) =>
 );
 
 async function readSavedGrades(page) {
-    const entries = await (await readSavedStore(page)).readEntries();
+    const entries = await readSavedEntries(page);
     return entries.map((entry) => entry.grade ?? entry.type);
 }
 

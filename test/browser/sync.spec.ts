@@ -3,7 +3,15 @@ import { HOUR_MS, MINUTE_MS } from '../../lib/util/time';
 import { bank } from '../support/builtContent';
 import { gradeCard } from '../support/testStore';
 import { createCredentials } from '../sync/wireFixtures';
-import { getButton, getHeading, gradeShownCard, launchApp, openTab, readSavedStore } from './support/appDriver';
+import {
+    getButton,
+    getHeading,
+    gradeShownCard,
+    launchApp,
+    openTab,
+    readSavedEntries,
+    readSavedProgress,
+} from './support/appDriver';
 import { expect } from './support/fixtures';
 import { getSyncStatus, getSyncSwitch, signIn } from './support/syncDriver';
 import { test } from './support/syncFixtures';
@@ -19,10 +27,6 @@ async function studyCards(page, count, gradeLabel = 'Good') {
     await getButton(page, 'Done').click();
     await getButton(page, 'Finish').click();
     return cardIds;
-}
-
-async function countSavedEntries(page) {
-    return (await (await readSavedStore(page)).readEntries()).length;
 }
 
 async function createServerLogCounter({ service, mailCatcher }, email) {
@@ -90,12 +94,12 @@ test('two offline devices end with the union of their reviews and the same due c
     await getButton(phone, 'Sync now').click();
 
     for (const device of [phone, tablet]) {
-        await expect.poll(() => countSavedEntries(device)).toBe(7);
+        await expect.poll(() => readSavedEntries(device)).toHaveLength(7);
         await openTab(device, 'Home');
         await device.clock.fastForward(2 * MINUTE_MS);
         await expect(getHeading(device, '3 cards due')).toBeVisible();
     }
-    expect((await readSavedStore(tablet)).getProgress()).toEqual((await readSavedStore(phone)).getProgress());
+    expect(await readSavedProgress(tablet)).toEqual(await readSavedProgress(phone));
 });
 
 test('a session uploads when it ends, and another device pulls it at launch', async ({
@@ -113,7 +117,7 @@ test('a session uploads when it ends, and another device pulls it at launch', as
     await studyCards(phone, 2);
     await expect.poll(countServerLogs).toBe(2);
     await tablet.reload();
-    await expect.poll(() => countSavedEntries(tablet)).toBe(2);
+    await expect.poll(() => readSavedEntries(tablet)).toHaveLength(2);
 });
 
 test('a signed-in reset reaches the other device', async ({
@@ -134,7 +138,7 @@ test('a signed-in reset reaches the other device', async ({
     await expect(getButton(phone, 'Skip')).toBeVisible();
     await expect.poll(countServerLogs).toBe(0);
     await getButton(tablet, 'Sync now').click();
-    await expect.poll(() => countSavedEntries(tablet)).toBe(0);
+    await expect.poll(() => readSavedEntries(tablet)).toHaveLength(0);
 });
 
 test('before sync is turned on, the app requests only its own files', async ({ page, launchWithServer, baseURL }) => {

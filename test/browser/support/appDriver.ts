@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { DEV_STATE_KEY } from '../../../dev/devStateKey';
+import { SETTINGS_RECORD } from '../../../lib/settings/settings';
 import { INERT_PAGE_PATH, readBrowserStorage, writeBrowserStorage } from '../../../scripts/browserStorage';
 import { bank } from '../../support/builtContent';
 import { createMemoryStorage } from '../../support/memoryStorage';
@@ -28,6 +29,18 @@ export async function setDevState(page, devState) {
 export async function readSavedStore(page) {
     const { store } = await openTestStore({ storage: createMemoryStorage(await readBrowserStorage(page)) });
     return store;
+}
+
+export async function readSavedEntries(page) {
+    return (await readSavedStore(page)).readEntries();
+}
+
+export async function readSavedProgress(page) {
+    return (await readSavedStore(page)).getProgress();
+}
+
+export async function readSavedSettings(page) {
+    return (await readSavedStore(page)).getRecord(SETTINGS_RECORD);
 }
 
 export function getButton(page, name) {
