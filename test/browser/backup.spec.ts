@@ -4,14 +4,22 @@ import { REPORTS_RECORD } from '../../lib/reports/reports';
 import { SETTINGS_RECORD } from '../../lib/settings/settings';
 import { readBrowserStorage } from '../../scripts/browserStorage';
 import { exportBackupText, openPopulatedStore } from '../support/backupFiles';
-import { getButton, getHeading, getRow, launchApp, readSavedProgress, readSavedStore } from './support/appDriver';
+import {
+    completeOnboarding,
+    getButton,
+    getHeading,
+    getRow,
+    launchApp,
+    readSavedProgress,
+    readSavedStore,
+} from './support/appDriver';
 import { expect, test } from './support/fixtures';
 import {
     chooseBackupFile,
     confirmRestore,
     exportBackup,
     openBackupScreen,
-    resetAndOnboard,
+    submitReset,
 } from './support/settingsDriver';
 
 async function createSmallBackup() {
@@ -45,7 +53,8 @@ test('a backup restored after a reset brings the progress and settings back', as
     await openBackupScreen(page);
     const backup = await exportBackup(page);
     await getButton(page, 'Back').click();
-    await resetAndOnboard(page);
+    await submitReset(page);
+    await completeOnboarding(page);
 
     await openBackupScreen(page);
     await chooseBackupFile(page, backup);

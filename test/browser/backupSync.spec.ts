@@ -1,11 +1,11 @@
-import { getButton, getRow, readSavedProgress } from './support/appDriver';
+import { completeOnboarding, getButton, getRow, readSavedProgress } from './support/appDriver';
 import { expect } from './support/fixtures';
 import {
     chooseBackupFile,
     confirmRestore,
     exportBackup,
     openBackupScreen,
-    resetAndOnboard,
+    submitReset,
 } from './support/settingsDriver';
 import { signIn } from './support/syncDriver';
 import { test } from './support/syncFixtures';
@@ -41,7 +41,8 @@ test('export, reset, restore and sync give the same card states on two devices',
     await openBackupScreen(phone);
     const backup = await exportBackup(phone);
     await getButton(phone, 'Back').click();
-    await resetAndOnboard(phone);
+    await submitReset(phone);
+    await completeOnboarding(phone);
     await expectCardStatesAfterSync(tablet, new Map());
 
     await openBackupScreen(phone);
@@ -62,4 +63,5 @@ test('Reset warns a signed-in user that every device is reset', async ({
     await signIn(page, mailCatcher, email);
     await getButton(page, 'Reset progress').click();
     await expect(page.getByRole('dialog')).toContainText('every device on your account is reset');
+    await expect(getButton(page, 'Reset every device')).toBeVisible();
 });

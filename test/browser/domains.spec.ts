@@ -1,9 +1,15 @@
-import { GOOD } from '../../lib/scheduling/grade';
-import { MINUTE_MS } from '../../lib/util/time';
 import { bank } from '../support/builtContent';
-import { gradeCard } from '../support/testStore';
-import { getButton, getHeading, getShownCard, gradeShownCard, launchApp, openTab } from './support/appDriver';
-import { getCardRow } from './support/cardDriver';
+import {
+    completeOnboarding,
+    finishSession,
+    getButton,
+    getHeading,
+    getShownCard,
+    gradeShownCard,
+    launchApp,
+    openTab,
+} from './support/appDriver';
+import { createDueCards, getCardRow } from './support/cardDriver';
 import { expect, test } from './support/fixtures';
 import { answerShownQuestion, startQuiz } from './support/quizDriver';
 
@@ -16,18 +22,9 @@ function getStudyButton(page) {
     return page.getByRole('button', { name: /^Study \d+ cards?$/ });
 }
 
-/** Returns a `prepare` step after which `cards` are due. */
-function createDueCards(cards) {
-    return async ({ store, clock }) => {
-        clock.advanceBy(-11 * MINUTE_MS);
-        await Promise.all(cards.map((card) => gradeCard(store, card.id, GOOD)));
-    };
-}
-
 test('a new user has Domain 1 open and Domains 2 to 5 locked, and Domain 3 opens the Paywall', async ({ page }) => {
     await page.goto('/');
-    await getButton(page, 'Skip').click();
-    await getButton(page, 'Get started').click();
+    await completeOnboarding(page);
     await openTab(page, 'Domains');
 
     await expect(page.getByRole('button', { name: /^\d\.\d / })).toHaveText([/^1\.1/, /^1\.2/, /^1\.3/, /^1\.4/]);
@@ -55,8 +52,7 @@ test('the card list shows the new state of a card after a session', async ({ pag
     await expect(getCardRow(page, card)).toContainText('Learning');
     await getStudyButton(page).click();
     await gradeShownCard(page, 'Good');
-    await getButton(page, 'Done').click();
-    await getButton(page, 'Finish').click();
+    await finishSession(page);
     await expect(getCardRow(page, card)).toContainText('Review');
 });
 

@@ -2,7 +2,7 @@ import { AGAIN, EASY, GOOD } from '../../lib/scheduling/grade';
 import { DAY_MS } from '../../lib/util/time';
 import { bank } from '../support/builtContent';
 import { gradeCard } from '../support/testStore';
-import { getButton, gradeShownCard, launchApp, openTab } from './support/appDriver';
+import { finishSession, getButton, gradeShownCard, launchApp, openTab } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
 const REVIEWS_TITLE = 'Reviews per day';
@@ -116,8 +116,7 @@ test('Progress shows a review made since it was last open', async ({ page }) => 
     await openTab(page, 'Home');
     await getButton(page, 'Study').click();
     await gradeShownCard(page, 'Good');
-    await getButton(page, 'Done').click();
-    await getButton(page, 'Finish').click();
+    await finishSession(page);
     await openTab(page, 'Progress');
     await expect(page.getByLabel('Reviews, last 30 days: 1')).toBeVisible();
 });

@@ -1,6 +1,14 @@
 import { INERT_PAGE_PATH, writeBrowserStorage } from '../../scripts/browserStorage';
 import { bank } from '../support/builtContent';
-import { getButton, getHeading, getRow, launchApp, openTab, readSavedEntries } from './support/appDriver';
+import {
+    completeOnboarding,
+    getButton,
+    getHeading,
+    getRow,
+    launchApp,
+    openTab,
+    readSavedEntries,
+} from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
 const BUY_LABEL = 'Buy for $19.99';
@@ -35,8 +43,7 @@ test('Restore opens every domain again after a reinstall', async ({ page }) => {
     await page.goto(INERT_PAGE_PATH);
     await writeBrowserStorage(page, new Map());
     await page.goto('/');
-    await getButton(page, 'Skip').click();
-    await getButton(page, 'Get started').click();
+    await completeOnboarding(page);
     await openTab(page, 'Domains');
     await getRow(page, PAID_TITLES[0]).click();
     await getButton(page, 'Restore purchase').click();

@@ -1,9 +1,5 @@
-import { getUnlockedCards } from '../../lib/purchase/locks';
-import { GOOD } from '../../lib/scheduling/grade';
-import { HOUR_MS } from '../../lib/util/time';
-import { bank } from '../support/builtContent';
-import { gradeCard } from '../support/testStore';
 import { getButton, getHeading, gradeShownCard, launchApp, readSavedSettings } from './support/appDriver';
+import { createDueCards, freeCards } from './support/cardDriver';
 import { expect, test } from './support/fixtures';
 
 /** Keeps every real Notification that the page creates. */
@@ -23,12 +19,7 @@ async function launchWithDueCards(page, dueCount, { path = '/', settings = {} } 
     await launchApp(page, {
         path,
         settings: { reminderEnabled: true, reminderTime: '12:02', newPerDay: 0, ...settings },
-        prepare: async ({ store, clock }) => {
-            clock.advanceBy(-HOUR_MS);
-            for (const card of getUnlockedCards(bank, false).slice(0, dueCount)) {
-                await gradeCard(store, card.id, GOOD);
-            }
-        },
+        prepare: createDueCards(freeCards.slice(0, dueCount)),
     });
     await expect(page.getByRole('main')).toBeVisible();
     await page.clock.runFor('00:02');

@@ -1,8 +1,16 @@
 import { DATABASE_NAME, OBJECT_STORE_NAME } from '../../platform/browser/storage';
 import { bank } from '../support/builtContent';
-import { getButton, getHeading, getRow, launchApp, openTab, readSavedSettings } from './support/appDriver';
+import {
+    completeOnboarding,
+    getButton,
+    getHeading,
+    getRow,
+    launchApp,
+    openTab,
+    readSavedSettings,
+} from './support/appDriver';
 import { expect, test } from './support/fixtures';
-import { resetAndOnboard } from './support/settingsDriver';
+import { submitReset } from './support/settingsDriver';
 import { failStorageWrites } from './support/storageFaults';
 
 async function openSettings(page, options = {}) {
@@ -102,7 +110,8 @@ test('Reset is enabled only by the word RESET', async ({ page }) => {
 
 test('after Reset, mastery is "Not started" everywhere and the unlock remains', async ({ page }) => {
     await openSettings(page, { pro: true, reviewCount: 900 });
-    await resetAndOnboard(page);
+    await submitReset(page);
+    await completeOnboarding(page);
     await openTab(page, 'Domains');
     const notStartedLabels = page.getByRole('main').getByText('Not started', { exact: true });
     await expect(notStartedLabels).toHaveCount(bank.domains.length + bank.objectives.length);
@@ -111,8 +120,6 @@ test('after Reset, mastery is "Not started" everywhere and the unlock remains', 
 test('a failed Reset says so in its sheet', async ({ page }) => {
     await openSettings(page, { reviewCount: 20 });
     await failStorageWrites(page);
-    await getButton(page, 'Reset progress').click();
-    await page.getByRole('textbox', { name: 'Type RESET to confirm' }).fill('RESET');
-    await getButton(page, 'Reset this device').click();
+    await submitReset(page);
     await expect(page.getByRole('dialog').getByRole('alert')).toHaveText('The reset did not finish. Try again.');
 });

@@ -4,6 +4,7 @@ import { bank } from '../support/builtContent';
 import { TEST_START_TIME } from '../support/testClock';
 import { gradeCard } from '../support/testStore';
 import {
+    finishSession,
     getButton,
     getGradeButton,
     getHeading,
@@ -71,8 +72,7 @@ test('the first review of the day extends the streak', async ({ page }) => {
     await expect(page.getByLabel('Streak: 3 days')).toBeVisible();
     await getButton(page, 'Study').click();
     await gradeShownCard(page, 'Good');
-    await getButton(page, 'Done').click();
-    await getButton(page, 'Finish').click();
+    await finishSession(page);
     await expect(page.getByLabel('Streak: 4 days')).toBeVisible();
 });
 

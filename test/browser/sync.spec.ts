@@ -1,9 +1,8 @@
-import { AGAIN } from '../../lib/scheduling/grade';
 import { HOUR_MS, MINUTE_MS } from '../../lib/util/time';
 import { bank } from '../support/builtContent';
-import { gradeCard } from '../support/testStore';
 import { createCredentials } from '../sync/wireFixtures';
 import {
+    finishSession,
     getButton,
     getHeading,
     gradeShownCard,
@@ -12,7 +11,9 @@ import {
     readSavedEntries,
     readSavedProgress,
 } from './support/appDriver';
+import { createDueCards } from './support/cardDriver';
 import { expect } from './support/fixtures';
+import { submitReset } from './support/settingsDriver';
 import { getSyncStatus, getSyncSwitch, signIn } from './support/syncDriver';
 import { test } from './support/syncFixtures';
 
@@ -24,8 +25,7 @@ async function studyCards(page, count, gradeLabel = 'Good') {
     while (cardIds.length < count) {
         cardIds.push((await gradeShownCard(page, gradeLabel)).id);
     }
-    await getButton(page, 'Done').click();
-    await getButton(page, 'Finish').click();
+    await finishSession(page);
     return cardIds;
 }
 
@@ -71,13 +71,7 @@ test('two offline devices end with the union of their reviews and the same due c
     // Only the tablet is unlocked, so its queue starts with two cards that the phone's lacks.
     const lockedCards = bank.cards.filter((card) => card.objectiveId.startsWith('2.')).slice(0, 2);
     await launchWithServer(phone);
-    await launchWithServer(tablet, {
-        pro: true,
-        prepare: async ({ store, clock }) => {
-            clock.advanceBy(-HOUR_MS);
-            await Promise.all(lockedCards.map((card) => gradeCard(store, card.id, AGAIN)));
-        },
-    });
+    await launchWithServer(tablet, { pro: true, prepare: createDueCards(lockedCards) });
     for (const device of [tablet, phone]) {
         await signIn(device, mailCatcher, email);
         await device.context().setOffline(true);
@@ -132,9 +126,7 @@ test('a signed-in reset reaches the other device', async ({
         await launchWithServer(device, { reviewCount: 30 });
         await signIn(device, syncServer.mailCatcher, email);
     }
-    await phone.getByRole('button', { name: 'Reset progress' }).click();
-    await phone.getByLabel('Type RESET to confirm').fill('RESET');
-    await getButton(phone, 'Reset every device').click();
+    await submitReset(phone);
     await expect(getButton(phone, 'Skip')).toBeVisible();
     await expect.poll(countServerLogs).toBe(0);
     await getButton(tablet, 'Sync now').click();

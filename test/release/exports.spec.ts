@@ -4,7 +4,7 @@ import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { DEV_STATE_KEY } from '../../dev/devStateKey';
 import { startStaticServer } from '../../scripts/staticServer';
-import { getButton, gradeShownCard, openTab } from '../browser/support/appDriver';
+import { completeOnboarding, finishSession, getButton, gradeShownCard, openTab } from '../browser/support/appDriver';
 import { signIn } from '../browser/support/syncDriver';
 import { bank, readBuiltContent } from '../support/builtContent';
 import { startServerDependencies, startServerProcess } from '../sync/serverProcess';
@@ -38,10 +38,9 @@ function readBundles(directory) {
     return names.map((name) => readFileSync(path.join(directory, name), 'latin1')).join('');
 }
 
-async function completeOnboarding(page, url) {
+async function launchAndOnboard(page, url) {
     await page.goto(url);
-    await getButton(page, 'Skip').click();
-    await getButton(page, 'Get started').click();
+    await completeOnboarding(page);
 }
 
 for (const [platform, output] of [
@@ -64,13 +63,12 @@ test('start-up loads no card text, exam, search index or zod', () => {
 });
 
 test('a review made in the release reaches a second device', async ({ page, browser, deployment }) => {
-    await completeOnboarding(page, deployment.url);
+    await launchAndOnboard(page, deployment.url);
     await getButton(page, 'Study').click();
     await gradeShownCard(page, 'Good');
-    await getButton(page, 'Done').click();
-    await getButton(page, 'Finish').click();
+    await finishSession(page);
     const tablet = await browser.newPage();
-    await completeOnboarding(tablet, deployment.url);
+    await launchAndOnboard(tablet, deployment.url);
 
     for (const device of [page, tablet]) {
         await openTab(device, 'Settings');
@@ -82,7 +80,7 @@ test('a review made in the release reaches a second device', async ({ page, brow
 });
 
 test('the release says that it cannot sell the unlock', async ({ page, deployment }) => {
-    await completeOnboarding(page, deployment.url);
+    await launchAndOnboard(page, deployment.url);
     await openTab(page, 'Domains');
     await getButton(page, 'Unlock all 5 domains').click();
     await expect(page.getByText('Purchases are not available in this build.')).toBeVisible();

@@ -96,3 +96,16 @@ export async function scaleText(page, factor) {
         };
     }, factor);
 }
+
+/** Stops a study session that has a grade, and closes its summary. */
+export async function finishSession(page) {
+    await getButton(page, 'Done').click();
+    await getButton(page, 'Finish').click();
+}
+
+/** Accepts Onboarding's defaults and waits for Home. */
+export async function completeOnboarding(page) {
+    await getButton(page, 'Skip').click();
+    await getButton(page, 'Get started').click();
+    await expect(getHeading(page, 'Today')).toBeVisible();
+}

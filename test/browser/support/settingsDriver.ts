@@ -1,15 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { getButton, getHeading, getRow, openTab } from './appDriver';
+import { getButton, getRow, openTab } from './appDriver';
 
-/** Resets from Settings, accepts Onboarding's defaults and waits for Home. */
-export async function resetAndOnboard(page) {
+/** From Settings, opens the Reset sheet and confirms it. */
+export async function submitReset(page) {
     await getButton(page, 'Reset progress').click();
     await page.getByRole('textbox', { name: 'Type RESET to confirm' }).fill('RESET');
     await page.getByRole('button', { name: /^Reset (this|every) device$/ }).click();
-    await getButton(page, 'Skip').click();
-    await getButton(page, 'Get started').click();
-    await expect(getHeading(page, 'Today')).toBeVisible();
 }
 
 export async function openBackupScreen(page) {
