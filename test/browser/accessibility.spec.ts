@@ -1,6 +1,6 @@
-import { scaleText } from './support/appDriver';
-import { activateByKeyboard } from './support/examDriver';
+import { scaleText } from './support/browserDriver';
 import { expect } from './support/fixtures';
+import { activateByKeyboard, clickControl } from './support/inputDriver';
 import { listAxeViolations, listClippedElements, listElementsInInsets, listSmallTargets } from './support/layoutChecks';
 import { openScreen, SCREENS } from './support/screenCatalog';
 import { test } from './support/syncFixtures';
@@ -32,7 +32,7 @@ for (const screen of SCREENS) {
                 launchWithServer,
                 mailCatcher,
                 email,
-                activate: (control) => control.click(),
+                activate: clickControl,
             });
             await expect.poll(() => listClippedElements(page)).toEqual([]);
         });
@@ -45,7 +45,7 @@ for (const screen of SCREENS) {
                 launchWithServer,
                 mailCatcher,
                 email,
-                activate: (control) => control.click(),
+                activate: clickControl,
             });
             expect.soft(await listSmallTargets(page)).toEqual([]);
             await expect.poll(() => listElementsInInsets(page, PHONE_INSETS)).toEqual([]);

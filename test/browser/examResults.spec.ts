@@ -2,8 +2,9 @@ import { getObjective } from '../../lib/content/lookups';
 import { getAnswerKey } from '../../lib/exam/scoring';
 import { bank } from '../support/builtContent';
 import { completeExam } from '../support/examFixtures';
-import { getButton, getHeading, getShownCard, launchApp, openTab } from './support/appDriver';
-import { freeForm, getPrompt, getRow } from './support/examDriver';
+import { getButton, getHeading, getPrompt, getRow, getShownCard, launchApp, openTab } from './support/appDriver';
+import { recordRequestUrls } from './support/browserDriver';
+import { exercises, freeForm } from './support/examDriver';
 import { expect, test } from './support/fixtures';
 
 const missedItem = freeForm.items.findLast((item) => item.type === 'choice');
@@ -75,12 +76,11 @@ test('Progress labels only the retake', async ({ page }) => {
 });
 
 test('start-up and Progress load neither exams nor exercises', async ({ page }) => {
-    const requestedUrls = [];
-    page.on('request', (request) => requestedUrls.push(request.url()));
+    const requestUrls = recordRequestUrls(page);
     await launchApp(page, { prepare: ({ store }) => completeExam(store, freeForm) });
     await openTab(page, 'Progress');
     await expect(getRow(page, freeForm.title)).toBeVisible();
-    expect(requestedUrls.filter((url) => /\/(exams|exercises)-/.test(url))).toEqual([]);
+    expect(requestUrls.filter((url) => /\/(exams|exercises)-/.test(url))).toEqual([]);
 });
 
 test('exams that fail to load can be loaded again', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { getButton, getHeading, gradeShownCard, launchApp, readSavedSettings } from './support/appDriver';
+import { setPageVisibility } from './support/browserDriver';
 import { createDueCards, freeCards } from './support/cardDriver';
 import { expect, test } from './support/fixtures';
 
@@ -65,10 +66,7 @@ test.describe('with permission', () => {
     test('hiding the page during a session updates the count', async ({ page }) => {
         await launchWithDueCards(page, 3, { path: '/study' });
         await gradeShownCard(page, 'Easy');
-        await page.evaluate(() => {
-            Object.defineProperties(document, { hidden: { value: true }, visibilityState: { value: 'hidden' } });
-            document.dispatchEvent(new Event('visibilitychange'));
-        });
+        await setPageVisibility(page, 'hidden');
         expect(await collectTitlesAfter(page, '03:00')).toEqual(['2 cards due']);
     });
 

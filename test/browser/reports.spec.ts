@@ -1,7 +1,8 @@
 import { REPORTS_RECORD, saveReport } from '../../lib/reports/reports';
 import { MINUTE_MS } from '../../lib/util/time';
 import { getButton, getHeading, launchApp, readSavedStore } from './support/appDriver';
-import { freeCards, getCardRow, lockedCard, readSharedText, runCardAction } from './support/cardDriver';
+import { downloadFile } from './support/browserDriver';
+import { freeCards, getCardRow, lockedCard, runCardAction } from './support/cardDriver';
 import { expect, test } from './support/fixtures';
 import { failStorageWrites } from './support/storageFaults';
 
@@ -33,6 +34,10 @@ async function launchWithReports(page, cards, path = '/reports') {
             }
         },
     });
+}
+
+async function readSharedText(page, buttonName) {
+    return String(await downloadFile(getButton(page, buttonName)));
 }
 
 async function readSavedReports(page) {

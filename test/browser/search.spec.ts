@@ -1,6 +1,7 @@
 import { formatNumber } from '../../lib/format/numbers';
 import { bank } from '../support/builtContent';
 import { getButton, getHeading, launchApp, openTab } from './support/appDriver';
+import { recordRequestUrls } from './support/browserDriver';
 import { freeCards, getCardRow, getCardRows, lockedCard } from './support/cardDriver';
 import { expect, test } from './support/fixtures';
 
@@ -70,8 +71,7 @@ test('a locked match is counted, and shown only after the purchase', async ({ pa
 });
 
 test('the index does not load until Search opens', async ({ page }) => {
-    const requestUrls = [];
-    page.on('request', (request) => requestUrls.push(request.url()));
+    const requestUrls = recordRequestUrls(page);
     await launchApp(page, { path: '/study' });
     await getButton(page, 'Done').click();
     await expect(getHeading(page, 'Today')).toBeVisible();

@@ -13,6 +13,7 @@ import {
     launchApp,
     readSavedProgress,
 } from './support/appDriver';
+import { setPageVisibility } from './support/browserDriver';
 import { expect, test } from './support/fixtures';
 
 async function readCardState(page, cardId) {
@@ -138,16 +139,11 @@ test('Home shows cards that fall due at 04:00 without being touched', async ({ p
 });
 
 test('a revealed card keeps its intervals through the background', async ({ page }) => {
-    const setVisibility = (value) =>
-        page.evaluate((visibilityState) => {
-            Object.defineProperty(document, 'visibilityState', { value: visibilityState, configurable: true });
-            document.dispatchEvent(new Event('visibilitychange'));
-        }, value);
     await launchApp(page, { path: '/study' });
     const card = await getShownCard(page);
     await getButton(page, 'Show answer').click();
-    await setVisibility('hidden');
-    await setVisibility('visible');
+    await setPageVisibility(page, 'hidden');
+    await setPageVisibility(page, 'visible');
     await page.clock.fastForward(MINUTE_MS);
 
     await expect(page.getByTestId('answer')).toHaveText(card.answer);

@@ -11,6 +11,7 @@ import {
     readSavedEntries,
     readSavedProgress,
 } from './support/appDriver';
+import { recordRequestUrls } from './support/browserDriver';
 import { createDueCards } from './support/cardDriver';
 import { expect } from './support/fixtures';
 import { submitReset } from './support/settingsDriver';
@@ -34,10 +35,8 @@ async function createServerLogCounter({ service, mailCatcher }, email) {
     return async () => (await service.pullLogs(token, null)).logs.length;
 }
 
-function recordRequestOrigins(page) {
-    const origins = new Set();
-    page.on('request', (request) => origins.add(new URL(request.url()).origin));
-    return origins;
+function listOrigins(urls) {
+    return [...new Set(urls.map((url) => new URL(url).origin))];
 }
 
 test('an offline session works, and its logs upload on reconnect', async ({
@@ -134,7 +133,7 @@ test('a signed-in reset reaches the other device', async ({
 });
 
 test('before sync is turned on, the app requests only its own files', async ({ page, launchWithServer, baseURL }) => {
-    const origins = recordRequestOrigins(page);
+    const requestUrls = recordRequestUrls(page);
     await launchWithServer(page);
     await expect(page.getByText('Sync unavailable')).toBeVisible();
     await studyCards(page, 1);
@@ -142,7 +141,7 @@ test('before sync is turned on, the app requests only its own files', async ({ p
     await openTab(page, 'Settings');
     await getSyncSwitch(page).click();
     await expect(getHeading(page, 'Sign in to sync')).toBeVisible();
-    expect([...origins]).toEqual([baseURL]);
+    expect(listOrigins(requestUrls)).toEqual([baseURL]);
 });
 
 test('a signed-in device with sync off requests only its own files', async ({
@@ -156,13 +155,13 @@ test('a signed-in device with sync off requests only its own files', async ({
     await signIn(page, mailCatcher, email);
     await getSyncSwitch(page).click();
     await expect(page.getByText('Sync unavailable')).toBeVisible();
-    const origins = recordRequestOrigins(page);
+    const requestUrls = recordRequestUrls(page);
     await page.reload();
     await studyCards(page, 1);
     await page.clock.fastForward(HOUR_MS);
     await openTab(page, 'Settings');
     await expect(getSyncSwitch(page)).not.toBeChecked();
-    expect([...origins]).toEqual([baseURL]);
+    expect(listOrigins(requestUrls)).toEqual([baseURL]);
 });
 
 test('a wrong clock gets a notice, and still syncs', async ({ page, launchWithServer, mailCatcher, email }) => {

@@ -83,20 +83,6 @@ export async function gradeShownCard(page, gradeLabel) {
     return card;
 }
 
-/** Multiplies every font size, as the system's text size setting does on a phone. Call it before `launchApp`. */
-export async function scaleText(page, factor) {
-    await page.addInitScript((scale) => {
-        const { insertRule } = CSSStyleSheet.prototype;
-        CSSStyleSheet.prototype.insertRule = function (rule, index) {
-            const scaledRule = rule.replace(
-                /(font-size|line-height):([\d.]+)px/g,
-                (_, name, size) => `${name}:${size * scale}px`,
-            );
-            return insertRule.call(this, scaledRule, index);
-        };
-    }, factor);
-}
-
 /** Stops a study session that has a grade, and closes its summary. */
 export async function finishSession(page) {
     await getButton(page, 'Done').click();

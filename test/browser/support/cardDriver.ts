@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { getUnlockedCards } from '../../../lib/purchase/locks';
 import { GOOD } from '../../../lib/scheduling/grade';
 import { MINUTE_MS } from '../../../lib/util/time';
@@ -29,10 +28,4 @@ export function getCardRow(page, card) {
 export async function runCardAction(page, actionName) {
     await getButton(page, 'Card options').first().click();
     await getButton(page.getByRole('dialog'), actionName).click();
-}
-
-/** A browser downloads what a phone hands to the share sheet. */
-export async function readSharedText(page, buttonName) {
-    const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, buttonName).first().click()]);
-    return readFile(await download.path(), 'utf8');
 }

@@ -3,6 +3,7 @@ import { listFieldGroups } from '../../../lib/exam/blanks';
 import { getAnswerKey } from '../../../lib/exam/scoring';
 import { readBuiltContent } from '../../support/builtContent';
 import { getButton } from './appDriver';
+import { clickControl } from './inputDriver';
 
 const forms = readBuiltContent('exams');
 
@@ -37,20 +38,6 @@ export async function jumpToQuestion(page, itemIndex) {
 export async function openSubmitSheet(page) {
     await getButton(page, 'All questions').click();
     await getButton(page, 'Finish exam').click();
-}
-
-/** Moves the focus to `control` with Tab, then presses Enter. */
-export async function activateByKeyboard(control) {
-    const { keyboard } = control.page();
-    await expect(async () => {
-        await keyboard.press('Tab');
-        expect(await control.evaluate((element) => element.matches(':focus'))).toBe(true);
-    }).toPass({ intervals: [0], timeout: 20_000 });
-    await keyboard.press('Enter');
-}
-
-function clickControl(control) {
-    return control.click();
 }
 
 async function fillOpenBlank(page, item, response, activate) {

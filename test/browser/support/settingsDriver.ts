@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { getButton, getRow, openTab } from './appDriver';
+import { downloadFile } from './browserDriver';
 
 /** From Settings, opens the Reset sheet and confirms it. */
 export async function submitReset(page) {
@@ -15,9 +15,8 @@ export async function openBackupScreen(page) {
 }
 
 /** Returns the contents of the downloaded file. */
-export async function exportBackup(page) {
-    const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Export backup').click()]);
-    return readFile(await download.path());
+export function exportBackup(page) {
+    return downloadFile(getButton(page, 'Export backup'));
 }
 
 /** `file` is a path or the file's contents. */
