@@ -17,7 +17,7 @@ import {
 } from './support/appDriver';
 import { answerItem, freeForm, getOption, jumpToQuestion, openSubmitSheet, paidForm } from './support/examDriver';
 import { expect, test } from './support/fixtures';
-import { failStorageWrites } from './support/storageFaults';
+import { clearStorageFault, failStorageWrites } from './support/storageFaults';
 
 const choiceIndex = freeForm.items.findIndex((item) => item.type === 'choice');
 const choiceItem = freeForm.items[choiceIndex];
@@ -165,11 +165,11 @@ test('another form starts only after the open exam is ended', async ({ page }) =
 
 test('a failed save is shown and can be repeated', async ({ page }) => {
     await startFreeExam(page);
-    const repairStorage = await failStorageWrites(page);
+    await failStorageWrites(page);
     await answerItem(page, choiceItem);
     await expect(page.getByRole('alert')).toContainText('Your latest answers were not saved');
 
-    await repairStorage();
+    await clearStorageFault(page);
     await getButton(page, 'Try again').click();
     await expect(page.getByRole('alert')).toBeHidden();
     await page.reload();
@@ -178,11 +178,11 @@ test('a failed save is shown and can be repeated', async ({ page }) => {
 
 test('a result that cannot be saved at the deadline is reported, and saved once storage works', async ({ page }) => {
     await startFreeExam(page);
-    const repairStorage = await failStorageWrites(page);
+    await failStorageWrites(page);
     await answerItem(page, choiceItem);
     await page.clock.fastForward(HOUR_MS);
     await expect(page.getByText('Your result was not saved yet')).toBeVisible();
 
-    await repairStorage();
+    await clearStorageFault(page);
     await expect(page.getByLabel('Score: 5%')).toBeVisible();
 });

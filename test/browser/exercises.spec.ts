@@ -1,9 +1,11 @@
 import { findNextExercise } from '../../lib/exam/exercises';
 import { getAnswerKey, listTableBlanks } from '../../lib/exam/scoring';
-import { getButton, getPrompt, getRow, launchApp, readSavedEntries, scaleText } from './support/appDriver';
-import { activateByKeyboard, answerItem, exercises, getOption } from './support/examDriver';
+import { getButton, getPrompt, getRow, launchApp, readSavedEntries } from './support/appDriver';
+import { scaleText } from './support/browserDriver';
+import { answerItem, exercises, getOption } from './support/examDriver';
 import { expect, test } from './support/fixtures';
-import { failStorageWrites } from './support/storageFaults';
+import { activateByKeyboard } from './support/inputDriver';
+import { clearStorageFault, failStorageWrites } from './support/storageFaults';
 
 const SCREEN_WIDTH = 320;
 
@@ -106,11 +108,11 @@ test('a later blank of a table can show the question again', async ({ page }) =>
 test('a score that fails to save is reported and can be saved again', async ({ page }) => {
     const exercise = await openLongestExercise(page, 'select');
     await answerItem(page, exercise);
-    const repairStorage = await failStorageWrites(page);
+    await failStorageWrites(page);
     await getButton(page, 'Check answers').click();
     await expect(page.getByRole('alert')).toContainText('Your score was not saved');
 
-    await repairStorage();
+    await clearStorageFault(page);
     await getButton(page, 'Save again').click();
     await expect.poll(() => readSavedEntries(page)).toHaveLength(1);
 });

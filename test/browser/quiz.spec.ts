@@ -11,10 +11,10 @@ import {
     readSavedProgress,
 } from './support/appDriver';
 import { runCardAction } from './support/cardDriver';
-import { doubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
+import { doubleTap } from './support/inputDriver';
 import { answerShownQuestion, getQuizOptions, getWrongOption, startQuiz } from './support/quizDriver';
-import { failStorageWrites } from './support/storageFaults';
+import { clearStorageFault, failStorageWrites } from './support/storageFaults';
 
 /** Misses the first question, opens the summary, and returns the missed card. */
 async function openSummaryWithOneMiss(page) {
@@ -124,12 +124,12 @@ test('a small pool gives a shorter quiz, and says so', async ({ page }) => {
 test('a failed save hides the answer and can be repeated', async ({ page }) => {
     await launchApp(page, { path: '/quiz' });
     const card = await getShownCard(page);
-    const restoreWrites = await failStorageWrites(page);
+    await failStorageWrites(page);
     await getButton(page, card.answer).click();
     await expect(page.getByRole('alert')).toContainText('Your answer was not saved');
     await expect(page.getByText(card.explanation)).toBeHidden();
 
-    await restoreWrites();
+    await clearStorageFault(page);
     await answerShownQuestion(page, { correctly: true });
     expect(await readSavedEntries(page)).toMatchObject([{ grade: GOOD }]);
 });

@@ -4,7 +4,7 @@ import { getButton, getHeading, launchApp, readSavedStore } from './support/appD
 import { downloadFile } from './support/browserDriver';
 import { freeCards, getCardRow, lockedCard, runCardAction } from './support/cardDriver';
 import { expect, test } from './support/fixtures';
-import { failStorageWrites } from './support/storageFaults';
+import { clearStorageFault, failStorageWrites } from './support/storageFaults';
 
 const NOTE = 'Options 1 and 3 both fit.';
 const [firstCard, secondCard] = freeCards;
@@ -89,10 +89,10 @@ test('a discarded report is not stored', async ({ page }) => {
 
 test('a failed save keeps the note and can be retried', async ({ page }) => {
     await fillReportForm(page);
-    const repairStorage = await failStorageWrites(page);
+    await failStorageWrites(page);
     await getButton(page, 'Save report').click();
     await expect(page.getByRole('alert')).toContainText('Your report was not saved');
-    await repairStorage();
+    await clearStorageFault(page);
     await getButton(page, 'Save report').click();
     await expect(getHeading(page, 'Report saved')).toBeVisible();
     expect(await readSavedReports(page)).toMatchObject([{ note: NOTE }]);

@@ -9,17 +9,7 @@ import {
     readSavedEntries,
 } from './support/appDriver';
 import { expect, test } from './support/fixtures';
-
-/** Makes an IndexedDB method throw until the page sets `globalThis.isStorageRepaired`. */
-function failObjectStoreMethod(methodName) {
-    const original = IDBObjectStore.prototype[methodName];
-    IDBObjectStore.prototype[methodName] = function (...args) {
-        if (!globalThis.isStorageRepaired) {
-            throw new DOMException('Injected storage failure', 'QuotaExceededError');
-        }
-        return original.apply(this, args);
-    };
-}
+import { clearStorageFault, failStorageReadsAtLaunch, failStorageWrites } from './support/storageFaults';
 
 async function launchWithStoredValue(page, key, value) {
     const values = (await createSeededValues({ reviewCount: 600 })).set(key, value);
@@ -32,21 +22,21 @@ async function launchWithStoredValue(page, key, value) {
 test('a failed grade is shown and can be repeated', async ({ page }) => {
     await launchApp(page, { path: '/study' });
     await getButton(page, 'Show answer').click();
-    await page.evaluate(failObjectStoreMethod, 'put');
+    await failStorageWrites(page);
     await getGradeButton(page, 'Good').click();
     await expect(page.getByRole('alert')).toContainText('Your grade was not saved');
 
-    await page.evaluate(() => (globalThis.isStorageRepaired = true));
+    await clearStorageFault(page);
     await getGradeButton(page, 'Good').click();
     await expect(getButton(page, 'Show answer')).toBeVisible();
     expect(await readSavedEntries(page)).toHaveLength(1);
 });
 
 test('a failed read is shown, and a retry opens the progress', async ({ page }) => {
-    await page.addInitScript(failObjectStoreMethod, 'get');
+    await failStorageReadsAtLaunch(page);
     await launchApp(page, { reviewCount: 120 });
     await expect(getHeading(page, 'Your progress could not be opened')).toBeVisible();
-    await page.evaluate(() => (globalThis.isStorageRepaired = true));
+    await clearStorageFault(page);
     await getButton(page, 'Try again').click();
     await expect(page.getByLabel('Streak: 3 days')).toBeVisible();
 });

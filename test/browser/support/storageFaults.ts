@@ -1,10 +1,24 @@
-/** Makes every IndexedDB write throw, as on a full device. Returns the function that ends the fault. */
+/** Makes every IndexedDB write throw, as on a full device, until `clearStorageFault`. */
 export async function failStorageWrites(page) {
-    const originalPut = await page.evaluateHandle(() => IDBObjectStore.prototype.put);
-    await page.evaluate(() => {
-        IDBObjectStore.prototype.put = () => {
-            throw new DOMException('Injected storage failure', 'QuotaExceededError');
-        };
-    });
-    return () => originalPut.evaluate((put) => void (IDBObjectStore.prototype.put = put));
+    await page.evaluate(failObjectStoreMethod, 'put');
+}
+
+/** Makes the app's IndexedDB reads throw from the next page load until `clearStorageFault`. */
+export async function failStorageReadsAtLaunch(page) {
+    await page.addInitScript(failObjectStoreMethod, 'get');
+}
+
+export async function clearStorageFault(page) {
+    await page.evaluate(() => globalThis.restoreObjectStoreMethod());
+}
+
+/** Runs in the page. */
+function failObjectStoreMethod(methodName) {
+    const originalMethod = IDBObjectStore.prototype[methodName];
+    IDBObjectStore.prototype[methodName] = () => {
+        throw new DOMException('Injected storage failure', 'QuotaExceededError');
+    };
+    globalThis.restoreObjectStoreMethod = () => {
+        IDBObjectStore.prototype[methodName] = originalMethod;
+    };
 }
