@@ -7,7 +7,6 @@ import {
     openBackupScreen,
     submitReset,
 } from './support/settingsDriver';
-import { signIn } from './support/syncDriver';
 import { test } from './support/syncFixtures';
 
 async function readCardStates(page) {
@@ -26,14 +25,10 @@ async function expectCardStatesAfterSync(page, expected) {
 test('export, reset, restore and sync give the same card states on two devices', async ({
     page: phone,
     tablet,
-    launchWithServer,
-    mailCatcher,
-    email,
+    launchSignedIn,
 }) => {
-    await launchWithServer(phone, { reviewCount: 300 });
-    await signIn(phone, mailCatcher, email);
-    await launchWithServer(tablet);
-    await signIn(tablet, mailCatcher, email);
+    await launchSignedIn(phone, { reviewCount: 300 });
+    await launchSignedIn(tablet);
     const expected = await readCardStates(phone);
     expect(expected.size).toBeGreaterThan(0);
     await expectCardStatesAfterSync(tablet, expected);
@@ -53,14 +48,8 @@ test('export, reset, restore and sync give the same card states on two devices',
     await expectCardStatesAfterSync(phone, expected);
 });
 
-test('Reset warns a signed-in user that every device is reset', async ({
-    page,
-    launchWithServer,
-    mailCatcher,
-    email,
-}) => {
-    await launchWithServer(page);
-    await signIn(page, mailCatcher, email);
+test('Reset warns a signed-in user that every device is reset', async ({ page, launchSignedIn }) => {
+    await launchSignedIn(page);
     await getButton(page, 'Reset progress').click();
     await expect(page.getByRole('dialog')).toContainText('every device on your account is reset');
     await expect(getButton(page, 'Reset every device')).toBeVisible();

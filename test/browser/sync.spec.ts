@@ -1,6 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../../lib/util/time';
 import { bank } from '../support/builtContent';
-import { createCredentials } from '../sync/wireFixtures';
 import {
     finishSession,
     getButton,
@@ -15,7 +14,7 @@ import { recordRequestUrls } from './support/browserDriver';
 import { createDueCards } from './support/cardDriver';
 import { expect } from './support/fixtures';
 import { submitReset } from './support/settingsDriver';
-import { getSyncStatus, getSyncSwitch, signIn } from './support/syncDriver';
+import { getSyncStatus, getSyncSwitch } from './support/syncDriver';
 import { test } from './support/syncFixtures';
 
 /** Runs a session from Home and returns the ids of the graded cards. */
@@ -30,24 +29,16 @@ async function studyCards(page, count, gradeLabel = 'Good') {
     return cardIds;
 }
 
-async function createServerLogCounter({ service, mailCatcher }, email) {
-    const { token } = await createCredentials({ service, getLatestCode: mailCatcher.getLatestCode }, email);
-    return async () => (await service.pullLogs(token, null)).logs.length;
-}
-
 function listOrigins(urls) {
     return [...new Set(urls.map((url) => new URL(url).origin))];
 }
 
 test('an offline session works, and its logs upload on reconnect', async ({
     page,
-    launchWithServer,
-    syncServer,
-    email,
+    launchSignedIn,
+    countServerLogs,
 }) => {
-    const countServerLogs = await createServerLogCounter(syncServer, email);
-    await launchWithServer(page);
-    await signIn(page, syncServer.mailCatcher, email);
+    await launchSignedIn(page);
     await page.context().setOffline(true);
     await studyCards(page, 3);
     await openTab(page, 'Settings');
@@ -63,16 +54,13 @@ test('an offline session works, and its logs upload on reconnect', async ({
 test('two offline devices end with the union of their reviews and the same due count', async ({
     page: phone,
     tablet,
-    launchWithServer,
-    mailCatcher,
-    email,
+    launchSignedIn,
 }) => {
     // Only the tablet is unlocked, so its queue starts with two cards that the phone's lacks.
     const lockedCards = bank.cards.filter((card) => card.objectiveId.startsWith('2.')).slice(0, 2);
-    await launchWithServer(phone);
-    await launchWithServer(tablet, { pro: true, prepare: createDueCards(lockedCards) });
-    for (const device of [tablet, phone]) {
-        await signIn(device, mailCatcher, email);
+    await launchSignedIn(tablet, { pro: true, prepare: createDueCards(lockedCards) });
+    await launchSignedIn(phone);
+    for (const device of [phone, tablet]) {
         await device.context().setOffline(true);
     }
     const cardIds = [...(await studyCards(phone, 3, 'Again')), ...(await studyCards(tablet, 2, 'Easy'))];
@@ -98,14 +86,11 @@ test('two offline devices end with the union of their reviews and the same due c
 test('a session uploads when it ends, and another device pulls it at launch', async ({
     page: phone,
     tablet,
-    launchWithServer,
-    syncServer,
-    email,
+    launchSignedIn,
+    countServerLogs,
 }) => {
-    const countServerLogs = await createServerLogCounter(syncServer, email);
     for (const device of [phone, tablet]) {
-        await launchWithServer(device);
-        await signIn(device, syncServer.mailCatcher, email);
+        await launchSignedIn(device);
     }
     await studyCards(phone, 2);
     await expect.poll(countServerLogs).toBe(2);
@@ -113,17 +98,9 @@ test('a session uploads when it ends, and another device pulls it at launch', as
     await expect.poll(() => readSavedEntries(tablet)).toHaveLength(2);
 });
 
-test('a signed-in reset reaches the other device', async ({
-    page: phone,
-    tablet,
-    launchWithServer,
-    syncServer,
-    email,
-}) => {
-    const countServerLogs = await createServerLogCounter(syncServer, email);
+test('a signed-in reset reaches the other device', async ({ page: phone, tablet, launchSignedIn, countServerLogs }) => {
     for (const device of [phone, tablet]) {
-        await launchWithServer(device, { reviewCount: 30 });
-        await signIn(device, syncServer.mailCatcher, email);
+        await launchSignedIn(device, { reviewCount: 30 });
     }
     await submitReset(phone);
     await expect(getButton(phone, 'Skip')).toBeVisible();
@@ -144,15 +121,8 @@ test('before sync is turned on, the app requests only its own files', async ({ p
     expect(listOrigins(requestUrls)).toEqual([baseURL]);
 });
 
-test('a signed-in device with sync off requests only its own files', async ({
-    page,
-    launchWithServer,
-    mailCatcher,
-    email,
-    baseURL,
-}) => {
-    await launchWithServer(page);
-    await signIn(page, mailCatcher, email);
+test('a signed-in device with sync off requests only its own files', async ({ page, launchSignedIn, baseURL }) => {
+    await launchSignedIn(page);
     await getSyncSwitch(page).click();
     await expect(page.getByText('Sync unavailable')).toBeVisible();
     const requestUrls = recordRequestUrls(page);
@@ -164,9 +134,8 @@ test('a signed-in device with sync off requests only its own files', async ({
     expect(listOrigins(requestUrls)).toEqual([baseURL]);
 });
 
-test('a wrong clock gets a notice, and still syncs', async ({ page, launchWithServer, mailCatcher, email }) => {
-    await launchWithServer(page, { now: Date.now() + HOUR_MS, reviewCount: 10 });
-    await signIn(page, mailCatcher, email);
+test('a wrong clock gets a notice, and still syncs', async ({ page, launchSignedIn }) => {
+    await launchSignedIn(page, { now: Date.now() + HOUR_MS, reviewCount: 10 });
     await expect(page.getByText('clock is more than 5 minutes fast')).toBeVisible();
 });
 

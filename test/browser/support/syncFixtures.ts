@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { startServerDependencies, startServerProcess } from '../../sync/serverProcess';
+import { createCredentials } from '../../sync/wireFixtures';
 import { launchApp } from './appDriver';
 import { test as base } from './fixtures';
+import { signIn } from './syncDriver';
 
 /** Adds the real server on PostgreSQL and SMTP, a new address for each test, and a second device. */
 export const test = base.extend({
@@ -23,6 +25,18 @@ export const test = base.extend({
         provide((page, options = {}) =>
             launchApp(page, { path: '/settings', now: Date.now(), devState: { syncUrl: syncServer.url }, ...options }),
         ),
+    /** `launchWithServer`, then signs in as `email` and waits for the first sync. */
+    launchSignedIn: ({ launchWithServer, mailCatcher, email }, provide) =>
+        provide(async (page, options) => {
+            await launchWithServer(page, options);
+            await signIn(page, mailCatcher, email);
+        }),
+    /** Counts the review logs that the server holds for `email`. */
+    countServerLogs: async ({ syncServer, mailCatcher, email }, provide) => {
+        const { service } = syncServer;
+        const { token } = await createCredentials({ service, getLatestCode: mailCatcher.getLatestCode }, email);
+        await provide(async () => (await service.pullLogs(token, null)).logs.length);
+    },
     tablet: async ({ browser }, provide) => {
         const context = await browser.newContext({ viewport: { width: 1180, height: 820 } });
         await provide(await context.newPage());
