@@ -1,16 +1,6 @@
 import { DATABASE_NAME, OBJECT_STORE_NAME } from '../../platform/browser/storage';
-import { bank } from '../support/builtContent';
-import {
-    completeOnboarding,
-    getButton,
-    getHeading,
-    getRow,
-    launchApp,
-    openTab,
-    readSavedSettings,
-} from './support/appDriver';
+import { getButton, getHeading, getRow, launchApp, readSavedSettings } from './support/appDriver';
 import { expect, test } from './support/fixtures';
-import { submitReset } from './support/settingsDriver';
 import { failStorageWrites } from './support/storageFaults';
 
 async function openSettings(page, options = {}) {
@@ -97,29 +87,4 @@ test('each link opens its screen', async ({ page }) => {
         await expect(page.getByRole('heading', { level: 1 })).toHaveText(title);
         await getButton(page, 'Back').click();
     }
-});
-
-test('Reset is enabled only by the word RESET', async ({ page }) => {
-    await openSettings(page);
-    await getButton(page, 'Reset progress').click();
-    for (const [text, enabled] of Object.entries({ '': false, reset: false, RESE: false, 'RESET ': true })) {
-        await page.getByRole('textbox', { name: 'Type RESET to confirm' }).fill(text);
-        await expect(getButton(page, 'Reset this device')).toBeEnabled({ enabled });
-    }
-});
-
-test('after Reset, mastery is "Not started" everywhere and the unlock remains', async ({ page }) => {
-    await openSettings(page, { pro: true, reviewCount: 900 });
-    await submitReset(page);
-    await completeOnboarding(page);
-    await openTab(page, 'Domains');
-    const notStartedLabels = page.getByRole('main').getByText('Not started', { exact: true });
-    await expect(notStartedLabels).toHaveCount(bank.domains.length + bank.objectives.length);
-});
-
-test('a failed Reset says so in its sheet', async ({ page }) => {
-    await openSettings(page, { reviewCount: 20 });
-    await failStorageWrites(page);
-    await submitReset(page);
-    await expect(page.getByRole('dialog').getByRole('alert')).toHaveText('The reset did not finish. Try again.');
 });

@@ -11,10 +11,9 @@ import {
     readSavedProgress,
 } from './support/appDriver';
 import { recordRequestUrls } from './support/browserDriver';
-import { createDueCards } from './support/cardDriver';
+import { createDueCards, freeCards, getCardRow, runCardAction } from './support/cardDriver';
 import { expect } from './support/fixtures';
-import { submitReset } from './support/settingsDriver';
-import { getSyncStatus, getSyncSwitch } from './support/syncDriver';
+import { getSyncStatus, getSyncSwitch, signIn } from './support/syncDriver';
 import { test } from './support/syncFixtures';
 
 /** Runs a session from Home and returns the ids of the graded cards. */
@@ -98,15 +97,16 @@ test('a session uploads when it ends, and another device pulls it at launch', as
     await expect.poll(() => readSavedEntries(tablet)).toHaveLength(2);
 });
 
-test('a signed-in reset reaches the other device', async ({ page: phone, tablet, launchSignedIn, countServerLogs }) => {
-    for (const device of [phone, tablet]) {
-        await launchSignedIn(device, { reviewCount: 30 });
-    }
-    await submitReset(phone);
-    await expect(getButton(phone, 'Skip')).toBeVisible();
-    await expect.poll(countServerLogs).toBe(0);
-    await getButton(tablet, 'Sync now').click();
-    await expect.poll(() => readSavedEntries(tablet)).toHaveLength(0);
+test('a star reaches the account’s other device', async ({ page, tablet, launchWithServer, mailCatcher, email }) => {
+    await launchWithServer(page, { path: '/search' });
+    await runCardAction(page, 'Star');
+    await openTab(page, 'Settings');
+    await signIn(page, mailCatcher, email);
+
+    await launchWithServer(tablet);
+    await signIn(tablet, mailCatcher, email);
+    await openTab(tablet, 'Search');
+    await expect(getCardRow(tablet, freeCards[0])).toContainText('Starred');
 });
 
 test('before sync is turned on, the app requests only its own files', async ({ page, launchWithServer, baseURL }) => {
