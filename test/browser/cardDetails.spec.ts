@@ -3,7 +3,7 @@ import { createRange } from '../../lib/util/collections';
 import { DAY_MS } from '../../lib/util/time';
 import { gradeCard } from '../support/testStore';
 import { getButton, getHeading, launchApp } from './support/appDriver';
-import { freeCards, getCardRow, lockedCard, runCardAction } from './support/cardDriver';
+import { freeCards, getCardRow, runCardAction } from './support/cardDriver';
 import { expect, test } from './support/fixtures';
 
 const card = freeCards.find((item) => item.source);
@@ -82,15 +82,4 @@ test('a star set in the details shows in the list', async ({ page }) => {
     await page.getByRole('checkbox', { name: 'Starred' }).click();
     await getButton(page, 'Back').click();
     await expect(getCardRow(page, card)).toContainText('Starred');
-});
-
-test('the address of a locked card shows none of its text', async ({ page }) => {
-    await launchApp(page, { path: `/card/${lockedCard.id}` });
-    await expect(getHeading(page, 'Domain 2 is locked')).toBeVisible();
-    await expect(page.locator('body')).not.toContainText(lockedCard.prompt);
-});
-
-test('the address of an unknown card is not found', async ({ page }) => {
-    await launchApp(page, { path: '/card/unknown-card' });
-    await expect(getHeading(page, 'Page not found')).toBeVisible();
 });

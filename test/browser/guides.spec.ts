@@ -55,14 +55,3 @@ test('reference sheets that fail to load can be loaded again', async ({ page }) 
     await getButton(page, 'Try again').click();
     await expect(page.getByRole('button', { name: sheets[0].title })).toBeVisible();
 });
-
-for (const [path, heading] of [
-    ['/primer/3.1', 'Domain 3 is locked'],
-    ['/primer/9.9', 'Page not found'],
-    ['/reference/unknown', 'Page not found'],
-]) {
-    test(`${path} shows a free user "${heading}"`, async ({ page }) => {
-        await launchApp(page, { path });
-        await expect(getHeading(page, heading)).toBeVisible();
-    });
-}

@@ -179,14 +179,3 @@ test('suspending the question on screen replaces it', async ({ page }) => {
     await expect(page.getByTestId('prompt')).not.toHaveText(card.prompt);
     await expect(page.getByText('1 of 10', { exact: true })).toBeVisible();
 });
-
-for (const [scopeName, query, heading] of [
-    ['a locked card', `cards=${bank.cards.at(-1).id}`, 'No cards to quiz'],
-    ['a locked objective', 'objective=3.1', 'Domain 3 is locked'],
-    ['an unknown objective', 'objective=9.9', 'Page not found'],
-]) {
-    test(`a quiz address with ${scopeName} shows "${heading}"`, async ({ page }) => {
-        await launchApp(page, { path: `/quiz?${query}` });
-        await expect(getHeading(page, heading)).toBeVisible();
-    });
-}

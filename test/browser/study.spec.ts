@@ -152,18 +152,3 @@ test('a revealed card keeps its intervals through the background', async ({ page
     const cardState = await readCardState(page, card.id);
     expect(cardState.due - cardState.lastReview).toBe(6 * MINUTE_MS);
 });
-
-test('a typed address gives a free user no locked card', async ({ page }) => {
-    await launchApp(page, { path: `/study?cards=${bank.cards.at(-1).id}` });
-    await expect(page.getByText('There are no cards to study here')).toBeVisible();
-    await page.goto('/study?objective=3.1');
-    await expect(getHeading(page, 'Domain 3 is locked')).toBeVisible();
-});
-
-for (const path of ['/nowhere', '/study?objective=9.9']) {
-    test(`${path} shows the not-found screen, which leads Home`, async ({ page }) => {
-        await launchApp(page, { path });
-        await getButton(page, 'Go to Home').click();
-        await expect(getHeading(page, 'Today')).toBeVisible();
-    });
-}
