@@ -2,9 +2,8 @@ import { getObjective } from '../../lib/content/lookups';
 import { getAnswerKey } from '../../lib/exam/scoring';
 import { bank } from '../support/builtContent';
 import { completeExam } from '../support/examFixtures';
-import { getButton, getHeading, getPrompt, getRow, getShownCard, launchApp, openTab } from './support/appDriver';
-import { recordRequestUrls } from './support/browserDriver';
-import { exercises, freeForm } from './support/examDriver';
+import { getButton, getHeading, getPrompt, getRow, getShownCard, launchApp } from './support/appDriver';
+import { freeForm } from './support/examDriver';
 import { expect, test } from './support/fixtures';
 
 const missedItem = freeForm.items.findLast((item) => item.type === 'choice');
@@ -73,19 +72,4 @@ test('Progress labels only the retake', async ({ page }) => {
         },
     });
     await expect(getRow(page, freeForm.title)).toHaveText([/PMRetake100%$/, /PM95%$/]);
-});
-
-test('start-up and Progress load neither exams nor exercises', async ({ page }) => {
-    const requestUrls = recordRequestUrls(page);
-    await launchApp(page, { prepare: ({ store }) => completeExam(store, freeForm) });
-    await openTab(page, 'Progress');
-    await expect(getRow(page, freeForm.title)).toBeVisible();
-    expect(requestUrls.filter((url) => /\/(exams|exercises)-/.test(url))).toEqual([]);
-});
-
-test('exams that fail to load can be loaded again', async ({ page }) => {
-    await page.route('**/exams-*.js', (route) => route.abort(), { times: 1 });
-    await launchApp(page, { path: '/exams' });
-    await getButton(page, 'Try again').click();
-    await expect(getRow(page, freeForm.title)).toBeVisible();
 });

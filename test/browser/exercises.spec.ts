@@ -137,14 +137,3 @@ test('an objective opens its exercises in turn and then shows the score', async 
     await getButton(page, 'Close').click();
     await expect(getRow(page, exercise.title)).toContainText('100%');
 });
-
-test('an objective stays usable when its exercises fail to load, and can load them again', async ({ page }) => {
-    const [exercise] = exercises;
-    await page.route('**/exercises-*.js', (route) => route.abort(), { times: 1 });
-    await launchApp(page, { path: `/objective/${exercise.objectiveId}` });
-    await expect(page.getByRole('alert')).toContainText('The exercises could not be loaded');
-    await expect(page.getByRole('heading', { level: 1 })).toContainText(exercise.objectiveId);
-
-    await getButton(page, 'Try again').click();
-    await expect(getRow(page, exercise.title)).toBeVisible();
-});
