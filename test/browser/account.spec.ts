@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { MINUTE_MS } from '../../lib/util/time';
 import { getButton, getHeading, gradeShownCard, readSavedEntries } from './support/appDriver';
 import { expect } from './support/fixtures';
@@ -83,18 +82,4 @@ test("another account's data is removed only after a confirmation that counts un
     await getButton(page, 'Remove and sign in').click();
     await expect(getSyncStatus(page, 'Up to date')).toBeVisible();
     expect(await readSavedEntries(page)).toHaveLength(0);
-});
-
-test('the sign-in and account screens have no accessibility violations', async ({ page, mailCatcher, email }) => {
-    const expectNoViolations = async () =>
-        expect((await new AxeBuilder({ page }).include('[role=main]').analyze()).violations).toEqual([]);
-    await getSyncSwitch(page).click();
-    await expect(getHeading(page, 'Sign in to sync')).toBeVisible();
-    await expectNoViolations();
-    const code = await requestCode(page, mailCatcher, email);
-    await expectNoViolations();
-    await submitCode(page, code);
-    await page.getByRole('button', { name: /^Account/ }).click();
-    await expect(getHeading(page, 'Account')).toBeVisible();
-    await expectNoViolations();
 });

@@ -119,7 +119,6 @@ test('a candidate prepares for 60 days, and both devices hold every review', asy
             await reopenApp(phone, getNoon(day));
             await eventsByDay[day]?.();
             gradeCount += await runStudySession(phone, getButton(phone, 'Study'));
-            await phone.screenshot({ path: test.info().outputPath(`day-${day}.png`) });
         }
     }
 

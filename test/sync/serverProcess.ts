@@ -8,7 +8,6 @@ const SOURCE_ARGUMENTS = ['--import', 'tsx', 'server/main.ts'];
 const LISTENING_PATTERN = /Server listening at (http:[^"]+)/;
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-export type ServerDependencies = Awaited<ReturnType<typeof startServerDependencies>>;
 
 /** A new database, a mail catcher, and the environment of a server that uses them on a free loopback port. */
 export async function startServerDependencies() {

@@ -16,13 +16,9 @@ export async function launchApp(page, { path = '/', now = TEST_START_TIME, devSt
     await page.clock.install({ time: now });
     await page.goto(INERT_PAGE_PATH);
     await writeBrowserStorage(page, await createSeededValues({ now, ...options }));
-    await setDevState(page, { isOwned: options.pro ?? false, ...devState });
+    const devStateJson = JSON.stringify({ isOwned: options.pro ?? false, ...devState });
+    await page.evaluate(([key, value]) => localStorage.setItem(key, value), [DEV_STATE_KEY, devStateJson]);
     await page.goto(path);
-}
-
-/** Takes effect at the next page load. */
-export async function setDevState(page, devState) {
-    await page.evaluate(([key, value]) => localStorage.setItem(key, value), [DEV_STATE_KEY, JSON.stringify(devState)]);
 }
 
 /** Opens a copy of what the app has saved. */

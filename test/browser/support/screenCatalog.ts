@@ -9,7 +9,7 @@ import { getQuizOptions } from './quizDriver';
 import { chooseBackupFile } from './settingsDriver';
 
 /** A paying candidate with some history, six weeks before the exam. */
-export const CANDIDATE = {
+const CANDIDATE = {
     path: '/',
     pro: true,
     reviewCount: 3000,
