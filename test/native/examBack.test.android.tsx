@@ -1,6 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
-import { launchApp, pressButton } from './support/launchApp';
+import { screen } from '@testing-library/react-native';
+import { launchApp, pressButton, pressHardwareBack } from './support/launchApp';
 
 test('Back during an exam asks first, and the exam can then be resumed', async () => {
     await launchApp();
@@ -9,7 +8,7 @@ test('Back during an exam asks first, and the exam can then be resumed', async (
     await pressButton('Start exam');
     await screen.findByRole('button', { name: 'Exit' });
 
-    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    pressHardwareBack();
     await pressButton('Leave for now');
 
     expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();

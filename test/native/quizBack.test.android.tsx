@@ -1,16 +1,11 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
-import { launchApp, pressButton } from './support/launchApp';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { launchApp, pressButton, pressHardwareBack } from './support/launchApp';
 
 async function startQuiz() {
     await launchApp();
     await pressButton('Quiz');
     await pressButton('10 questions');
     return within(await screen.findByLabelText('Options')).getAllByRole('button');
-}
-
-function pressHardwareBack() {
-    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 test('Back leaves a quiz that has no answer', async () => {

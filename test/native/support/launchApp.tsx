@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppRegistry, DeviceEventEmitter } from 'react-native';
 import { createNativeServices } from '../../../platform/native/services';
 import { startApp } from '../../../start';
 import { createMemoryStorage } from '../../support/memoryStorage';
@@ -25,6 +25,10 @@ export async function launchApp({ services = {}, ...options } = {}) {
 
 export async function pressButton(name) {
     fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export function pressHardwareBack() {
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 /** Opens a copy of what the app has saved. */
