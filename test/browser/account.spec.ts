@@ -47,6 +47,9 @@ test('a lost token asks for sign-in and deletes nothing', async ({ page, mailCat
     await page.reload();
     await getButton(page, 'Sign in again').click();
     await expect(page.getByLabel('Email address')).toHaveValue(email);
+    // Counted before the sign-in, which would download any deleted entry again.
+    expect(await readSavedEntries(page)).toHaveLength(REVIEW_COUNT);
+
     await submitCode(page, await requestCode(page, mailCatcher, email));
     await expect(getSyncStatus(page, 'Up to date')).toBeVisible();
     expect(await readSavedEntries(page)).toHaveLength(REVIEW_COUNT);

@@ -49,6 +49,7 @@ test('a card shows its due time until it is suspended', async ({ page }) => {
     await expect(page.getByText('Feb 27, 2027, 12:10 PM')).toBeVisible();
     await runCardAction(page, 'Suspend');
     await expect(page.getByText('Not due while suspended')).toBeVisible();
+    await expect(page.getByText('Overdue by 2 days')).toBeHidden();
 });
 
 test('the history lists reviews newest first with their intervals', async ({ page }) => {

@@ -43,6 +43,7 @@ test('a long-press on a row opens the menu and not the details', async ({ page }
     await page.mouse.up();
     await getButton(page, 'Suspend').click();
     await expect(getCardRow(page, firstCard)).toContainText('Suspended');
+    await expect(page).toHaveURL('/search');
 });
 
 test('a star survives a restart and can be removed', async ({ page }) => {

@@ -27,7 +27,9 @@ test('a study address gives a free user no locked card', async ({ page }) => {
 test('the address of a locked card shows none of its text', async ({ page }) => {
     await launchApp(page, { path: `/card/${lockedCard.id}` });
     await expect(getHeading(page, 'Domain 2 is locked')).toBeVisible();
-    await expect(page.locator('body')).not.toContainText(lockedCard.prompt);
+    for (const text of [lockedCard.prompt, lockedCard.answer, lockedCard.explanation]) {
+        await expect(page.locator('body')).not.toContainText(text);
+    }
 });
 
 test('the address of a paid exercise shows a lock', async ({ page }) => {

@@ -19,10 +19,13 @@ async function openResult(page, form = freeForm) {
 }
 
 test('a result shows the points of each objective', async ({ page }) => {
-    const { id, title } = getObjective(bank, missedItem.objectiveId);
-    const itemCount = freeForm.items.filter((item) => item.objectiveId === id).length;
     await openResult(page);
-    await expect(getRow(page, `${id} ${title}`)).toContainText(`${itemCount - 1} of ${itemCount} points`);
+    for (const objectiveId of new Set(freeForm.items.map((item) => item.objectiveId))) {
+        const itemCount = freeForm.items.filter((item) => item.objectiveId === objectiveId).length;
+        const expectedPoints = objectiveId === missedItem.objectiveId ? itemCount - 1 : itemCount;
+        const row = getRow(page, `${objectiveId} ${getObjective(bank, objectiveId).title}`);
+        await expect(row).toContainText(`${expectedPoints} of ${itemCount} points`);
+    }
 });
 
 test('a missed question is explained beside the answer given', async ({ page }) => {

@@ -46,11 +46,13 @@ test('finishing asks for notification permission', async ({ page }) => {
     await expect.poll(() => page.evaluate(() => globalThis.requestedPermission)).toBe('granted');
 });
 
-test('an exam date in the past is refused with a message', async ({ page }) => {
+test('an exam date in the past is refused with a message, and the suggested date stays', async ({ page }) => {
     await openSetupStep(page);
     await getButton(page, 'Add date').click();
     await page.getByLabel('Exam date').fill('2026-01-01');
     await expect(page.getByRole('alert')).toContainText('Not saved');
+    await getButton(page, 'Get started').click();
+    await expect(page.getByText('60 days until your exam')).toBeVisible();
 });
 
 test('Space toggles the reminder switch', async ({ page }) => {

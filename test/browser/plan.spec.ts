@@ -46,10 +46,8 @@ test('leaving a proposal saves nothing', async ({ page }) => {
     await getButton(page, 'Change time').click();
 
     await expect(getButton(page, 'Make a plan')).toBeVisible();
-    expect(await readSavedSettings(page)).toMatchObject({
-        newPerDay: 20,
-        desiredRetention: 0.9,
-    });
+    expect(await readSavedSettings(page)).toMatchObject({ newPerDay: 20, desiredRetention: 0.9 });
+    expect(findLatestPlan(await readSavedProgress(page))).toBeNull();
 });
 
 test('a proposal names its heavier days', async ({ page }) => {
@@ -65,7 +63,7 @@ test('a proposal with too little time offers the minutes that are enough', async
     await expect(page.getByText(/minutes a day is enough to cover every card/)).toBeVisible();
 });
 
-test('tapping a chart reads out that day', async ({ page }) => {
+test('tapping a chart changes its readout', async ({ page }) => {
     await openProposal(page, '30 min');
     const panel = page.getByRole('group', { name: 'Estimated recall', exact: true });
     const examDayReadout = await panel.getByText(/^This plan:/).textContent();

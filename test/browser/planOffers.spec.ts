@@ -6,6 +6,7 @@ import { formatDateInDays } from '../support/planFixtures';
 import { TEST_START_TIME } from '../support/testClock';
 import { gradeCard } from '../support/testStore';
 import { getButton, getHeading, getRow, getShownCard, gradeShownCard, launchApp } from './support/appDriver';
+import { readSessionCardIds } from './support/cardDriver';
 import { expect, test } from './support/fixtures';
 
 const orderedCards = getNewCardOrder(bank);
@@ -73,6 +74,7 @@ test.describe('after two weeks away with 400 cards due', () => {
     test('the catch-up session has the 50 most overdue cards and no new ones', async ({ page }) => {
         await getButton(page, 'Review the 50 most overdue').click();
         await expect(page.getByRole('main')).toContainText(/0\s*New\s*0\s*Learning\s*50\s*Review/);
+        expect(new Set(await readSessionCardIds(page))).toEqual(new Set(mostOverdueCards.map((card) => card.id)));
         expect(mostOverdueCards).toContain(await getShownCard(page));
     });
 });

@@ -1,3 +1,4 @@
+import { ENTITLEMENT_RECORD } from '../../lib/purchase/entitlement';
 import { INERT_PAGE_PATH, writeBrowserStorage } from '../../scripts/browserStorage';
 import { bank } from '../support/builtContent';
 import {
@@ -8,6 +9,7 @@ import {
     launchApp,
     openTab,
     readSavedEntries,
+    readSavedStore,
 } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
@@ -67,6 +69,7 @@ test('a cancelled purchase changes nothing and shows no message', async ({ page 
     await getButton(page, BUY_LABEL).click();
     await expect(getButton(page, BUY_LABEL)).toBeEnabled();
     expect(await page.getByRole('alert').count()).toBe(0);
+    expect((await readSavedStore(page)).getRecord(ENTITLEMENT_RECORD)).toBeNull();
 });
 
 test('a refused purchase shows the store’s reason', async ({ page }) => {

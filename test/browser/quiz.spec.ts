@@ -59,6 +59,7 @@ test('the objective is named only after the answer', async ({ page }) => {
     const { id, title } = bank.objectives[0];
     await launchApp(page, { path: '/quiz' });
     await expect(page.getByText(id, { exact: true })).toBeVisible();
+    await expect(page.locator('body')).not.toContainText(title);
     await answerShownQuestion(page, { correctly: true });
     await expect(page.getByText(`${id} · ${title}`)).toBeVisible();
 });

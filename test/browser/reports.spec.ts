@@ -70,6 +70,7 @@ test('a note stops at 500 characters', async ({ page }) => {
     await openReportForm(page);
     await getNoteField(page).fill('x'.repeat(600));
     await expect(page.getByText('500 of 500 characters')).toBeVisible();
+    await expect(getNoteField(page)).toHaveValue('x'.repeat(500));
 });
 
 test('the backdrop asks before a note is lost, and the note can be kept', async ({ page }) => {

@@ -2,7 +2,7 @@ import { setCardStarred, setCardSuspended } from '../../lib/journal/actions';
 import { AGAIN, EASY, GOOD } from '../../lib/scheduling/grade';
 import { gradeCard } from '../support/testStore';
 import { getButton, getShownCard, gradeShownCard, launchApp } from './support/appDriver';
-import { freeCards, getCardRows, lockedCard } from './support/cardDriver';
+import { freeCards, getCardRows, lockedCard, readSessionCardIds } from './support/cardDriver';
 import { expect, test } from './support/fixtures';
 
 const [starredCard, suspendedCard, lapsedCard, learningCard] = freeCards.slice(-4);
@@ -75,7 +75,5 @@ test('Quiz asks about the results', async ({ page }) => {
 
 test('a session takes the first 100 of a longer list, as its button says', async ({ page }) => {
     await getButton(page, 'Study first 100').click();
-    await page.waitForURL(/\/study/);
-    const selectedIds = new URL(page.url()).searchParams.get('cards').split(',');
-    expect(selectedIds).toEqual(freeCards.slice(0, 100).map((card) => card.id));
+    expect(await readSessionCardIds(page)).toEqual(freeCards.slice(0, 100).map((card) => card.id));
 });

@@ -1,8 +1,9 @@
 import { AGAIN, EASY, GOOD } from '../../lib/scheduling/grade';
 import { bank } from '../support/builtContent';
-import { getButton, getGradeButton, getShownCard, launchApp, readSavedEntries, scaleText } from './support/appDriver';
-import { doubleTap } from './support/doubleTap';
+import { getButton, getGradeButton, getShownCard, launchApp, readSavedEntries } from './support/appDriver';
+import { scaleText } from './support/browserDriver';
 import { expect, test } from './support/fixtures';
+import { doubleTap } from './support/inputDriver';
 
 test.use({ hasTouch: true });
 
@@ -95,6 +96,7 @@ test('at 320 points and 200% text, the longest card and all four grades can be r
     expect(textBox.x + textBox.width).toBeLessThanOrEqual(cardBox.x + cardBox.width);
     for (const label of ['Again', 'Hard', 'Good', 'Easy']) {
         await expect(getGradeButton(page, label)).toBeInViewport({ ratio: 1 });
+        await getGradeButton(page, label).tap({ trial: true });
     }
 });
 

@@ -134,12 +134,14 @@ test('a signed-in device with sync off requests only its own files', async ({ pa
     expect(listOrigins(requestUrls)).toEqual([baseURL]);
 });
 
-test('a wrong clock gets a notice, and still syncs', async ({ page, launchSignedIn }) => {
+test('a wrong clock gets a notice, and still syncs', async ({ page, launchSignedIn, countServerLogs }) => {
     await launchSignedIn(page, { now: Date.now() + HOUR_MS, reviewCount: 10 });
     await expect(page.getByText('clock is more than 5 minutes fast')).toBeVisible();
+    expect(await countServerLogs()).toBe(10);
 });
 
 test('a build without a server says so, and has no sign-in screen', async ({ page }) => {
     await launchApp(page, { path: '/sign-in' });
     await expect(page.getByText('This build has no sync server')).toBeVisible();
+    await expect(page).toHaveURL('/settings');
 });

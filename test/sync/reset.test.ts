@@ -90,15 +90,18 @@ test('a signed-out reset leaves the account untouched', async () => {
 
 test('the next start finishes a reset that was killed after any of its writes', async () => {
     let wasKilled = true;
+    let killCount = 0;
     for (let writeCount = 1; wasKilled; writeCount++) {
         const { phone, tablet } = await createSyncedHistory(300);
         phone.killAfterWrites(writeCount);
         await resetProgress(phone.store).catch(() => {});
         wasKilled = phone.wasKilled;
+        killCount += wasKilled ? 1 : 0;
         await phone.restart();
         expect(phone.store.getProgress().cardStates.size).toBe(0);
         expect(phone.getSettings().onboarded).toBe(false);
         await syncInOrder(phone, tablet);
         expect([await phone.readEntryIds(), await tablet.readEntryIds()]).toEqual([[], []]);
     }
+    expect(killCount).toBeGreaterThan(0);
 });

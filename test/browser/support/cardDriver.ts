@@ -24,6 +24,12 @@ export function getCardRow(page, card) {
     return getCardRows(page).filter({ hasText: card.prompt });
 }
 
+/** Waits for Study to open, and returns the card ids in its address. */
+export async function readSessionCardIds(page) {
+    await page.waitForURL(/\/study/);
+    return new URL(page.url()).searchParams.get('cards').split(',');
+}
+
 /** Opens the first card menu on screen and presses `actionName`. */
 export async function runCardAction(page, actionName) {
     await getButton(page, 'Card options').first().click();
