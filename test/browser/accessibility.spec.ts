@@ -15,7 +15,7 @@ for (const screen of SCREENS) {
             mailCatcher,
             email,
         }) => {
-            await openScreen(screen, { page, launchWithServer, mailCatcher, email, activate: activateByKeyboard });
+            await openScreen(screen, { page, launchWithServer, mailCatcher, email, activateControl: activateByKeyboard });
             expect.soft(await listAxeViolations(page), 'light phone').toEqual([]);
 
             await page.emulateMedia({ colorScheme: 'dark' });
@@ -32,7 +32,7 @@ for (const screen of SCREENS) {
                 launchWithServer,
                 mailCatcher,
                 email,
-                activate: clickControl,
+                activateControl: clickControl,
             });
             await expect.poll(() => listClippedElements(page)).toEqual([]);
         });
@@ -45,7 +45,7 @@ for (const screen of SCREENS) {
                 launchWithServer,
                 mailCatcher,
                 email,
-                activate: clickControl,
+                activateControl: clickControl,
             });
             expect.soft(await listSmallTargets(page)).toEqual([]);
             await expect.poll(() => listElementsInInsets(page, PHONE_INSETS)).toEqual([]);

@@ -37,14 +37,14 @@ for (const type of ['match', 'order', 'select', 'table']) {
     test.describe(`an exercise of type ${type}`, () => {
         test('is solved by keyboard', async ({ page }) => {
             const exercise = await openLongestExercise(page, type);
-            await answerItem(page, exercise, { activate: activateByKeyboard });
+            await answerItem(page, exercise, { activateControl: activateByKeyboard });
             await checkAndExpectScore(page, exercise);
         });
 
         test('is solved by taps at 320 points with text at 200%', async ({ page }) => {
             await scaleText(page, 2);
             const exercise = await openLongestExercise(page, type);
-            await answerItem(page, exercise, { activate: clickWithinScreenWidth });
+            await answerItem(page, exercise, { activateControl: clickWithinScreenWidth });
             await checkAndExpectScore(page, exercise);
         });
 

@@ -1,7 +1,7 @@
 import { getButton, launchApp } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
-async function pullHandleDown(page) {
+async function dragHandleDown(page) {
     const handle = page.getByTestId('sheet-handle');
     await handle.hover();
     const { x, y } = await handle.boundingBox();
@@ -11,7 +11,7 @@ async function pullHandleDown(page) {
 }
 
 for (const [name, closeSheet] of Object.entries({
-    'a pull-down': pullHandleDown,
+    'a pull-down': dragHandleDown,
     'the backdrop': (page) => getButton(page, 'Close').click(),
     Escape: (page) => page.keyboard.press('Escape'),
 })) {

@@ -151,11 +151,11 @@ function defineContractTests(getBackend) {
     });
 
     test('a reset drops entries added up to its time, late uploads included', async () => {
-        const survivor = createWireLog({ addedAt: formatTestTime(1) });
-        await pushLogs({ logs: [createWireLog(), survivor] });
+        const laterLog = createWireLog({ addedAt: formatTestTime(1) });
+        await pushLogs({ logs: [createWireLog(), laterLog] });
         await pushLogs({ resetAt: formatTestTime() });
         await pushLogs({ logs: [createWireLog()], resetAt: formatTestTime(-1) });
-        const expected = { logs: [survivor], resetAt: formatTestTime(), checksum: computeChecksum([survivor]) };
+        const expected = { logs: [laterLog], resetAt: formatTestTime(), checksum: computeChecksum([laterLog]) };
         expect(await pullLogs()).toMatchObject(expected);
     });
 

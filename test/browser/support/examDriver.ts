@@ -17,15 +17,15 @@ export function getOption(page, item, optionIndex) {
         : page.getByRole('checkbox', { name: item.options[optionIndex].text, exact: true });
 }
 
-/** Enters `response` for the untouched item on screen. `activate` presses one control. */
-export async function answerItem(page, item, { response = getAnswerKey(item), activate = clickControl } = {}) {
+/** Enters `response` for the untouched item on screen. `activateControl` presses one control. */
+export async function answerItem(page, item, { response = getAnswerKey(item), activateControl = clickControl } = {}) {
     for (const value of response) {
         if (item.type === 'order') {
-            await activate(getButton(page, `Not placed: ${item.steps[value].text}`));
+            await activateControl(getButton(page, `Not placed: ${item.steps[value].text}`));
         } else if (item.type === 'choice' || item.type === 'select') {
-            await activate(getOption(page, item, value));
+            await activateControl(getOption(page, item, value));
         } else {
-            await fillOpenBlank(page, item, response, activate);
+            await fillOpenBlank(page, item, response, activateControl);
         }
     }
 }
@@ -40,12 +40,12 @@ export async function openSubmitSheet(page) {
     await getButton(page, 'Finish exam').click();
 }
 
-async function fillOpenBlank(page, item, response, activate) {
+async function fillOpenBlank(page, item, response, activateControl) {
     const name = await page.getByRole('radiogroup').getAttribute('aria-label');
     const blank = listFieldGroups(item, 0)
         .flatMap(({ title, fields }) => fields.filter(({ label }) => name === (title ? `${title}, ${label}` : label)))
         .at(0);
     const options = page.getByRole('radiogroup', { name, exact: true });
-    await activate(options.getByRole('radio', { name: blank.options[response[blank.blankIndex]], exact: true }));
+    await activateControl(options.getByRole('radio', { name: blank.options[response[blank.blankIndex]], exact: true }));
     await expect(options).toBeHidden();
 }

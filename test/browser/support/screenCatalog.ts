@@ -24,7 +24,8 @@ const NEW_USER = { pro: false, reviewCount: 0, settings: {}, prepare: undefined 
 const NOT_ONBOARDED = { ...NEW_USER, settings: { onboarded: false } };
 
 function pressControl(role, name) {
-    return ({ page, activate }) => activate(page.getByRole(role, { name: new RegExp(`^${name}`) }).first());
+    return ({ page, activateControl }) =>
+        activateControl(page.getByRole(role, { name: new RegExp(`^${name}`) }).first());
 }
 
 const pressButton = (name) => pressControl('button', name);
@@ -37,7 +38,7 @@ function typeText(role, getText) {
 const revealAnswer = [pressButton('Study'), pressButton('Show answer')];
 const openCardMenu = [pressButton('Study'), pressButton('Card options')];
 const startQuiz = [pressButton('Quiz'), pressButton('25 questions')];
-const answerQuestion = [...startQuiz, ({ page, activate }) => activate(getQuizOptions(page).first())];
+const answerQuestion = [...startQuiz, ({ page, activateControl }) => activateControl(getQuizOptions(page).first())];
 const openObjective = [pressTab('Domains'), pressButton('1.4 ')];
 const openReferences = [pressTab('Domains'), pressButton('Reference')];
 const openExam = [pressButton('Practice exam'), pressButton('Practice exam B')];
@@ -55,7 +56,7 @@ const signIn = [
 function createExerciseScreens(type) {
     const exercise = exercises.find((candidate) => candidate.type === type);
     const options = { path: `/exercise/${exercise.id}` };
-    const solveExercise = ({ page, activate }) => answerItem(page, exercise, { activate });
+    const solveExercise = ({ page, activateControl }) => answerItem(page, exercise, { activateControl });
     return [
         [`exercise-${type}`, 'more to go', [], options],
         [
@@ -132,7 +133,7 @@ export const SCREENS = [
     ['not-found', 'Page not found', [], { path: '/nowhere' }],
 ].map(([name, text, steps, options]) => ({ name, text, steps, options: { ...CANDIDATE, ...options } }));
 
-/** `context` holds the sync fixtures and `activate`, which presses one control. */
+/** `context` holds the sync fixtures and `activateControl`, which presses one control. */
 export async function openScreen({ text, steps, options }, context) {
     const { page, launchWithServer } = context;
     await launchWithServer(page, options);

@@ -44,9 +44,9 @@ async function runSimulation(seed) {
 }
 
 async function expectNothingLostOrResurrected({ model }, device) {
-    const heldIds = await device.readEntryIds();
-    const lostIds = [...model.getRequiredIds(device)].filter((id) => !heldIds.includes(id));
-    const resurrectedIds = heldIds.filter((id) => model.getForbiddenIds(device).has(id));
+    const storedIds = await device.readEntryIds();
+    const lostIds = [...model.getRequiredIds(device)].filter((id) => !storedIds.includes(id));
+    const resurrectedIds = storedIds.filter((id) => model.getForbiddenIds(device).has(id));
     deepStrictEqual({ lostIds, resurrectedIds }, { lostIds: [], resurrectedIds: [] });
 }
 

@@ -42,7 +42,7 @@ export async function runWithFaults(world, device, task) {
     const lossProbability = pickItem([0, 0, 0.1, 0.3]);
     let isInterleaving = false;
 
-    async function disturbCall(callName) {
+    async function injectCallFaults(callName) {
         backend.clock.advanceBy(Math.round(random() * MAX_LATENCY_MS));
         if (callName.endsWith('Logs') && !isInterleaving && random() < 0.1) {
             isInterleaving = true;
@@ -53,7 +53,7 @@ export async function runWithFaults(world, device, task) {
         }
     }
 
-    backend.beforeCall = backend.afterCall = disturbCall;
+    backend.beforeCall = backend.afterCall = injectCallFaults;
     const willBeKilled = random() < 0.25;
     if (willBeKilled) {
         device.killAfterWrites(Math.floor(random() * pickItem([3, 8, 25])));
