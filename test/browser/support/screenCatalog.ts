@@ -5,6 +5,7 @@ import { bank } from '../../support/builtContent';
 import { completeExam } from '../../support/examFixtures';
 import { getButton } from './appDriver';
 import { answerItem, exercises, paidForm } from './examDriver';
+import { clickControl } from './inputDriver';
 import { getQuizOptions } from './quizDriver';
 import { chooseBackupFile } from './settingsDriver';
 
@@ -133,13 +134,13 @@ export const SCREENS = [
     ['not-found', 'Page not found', [], { path: '/nowhere' }],
 ].map(([name, text, steps, options]) => ({ name, text, steps, options: { ...CANDIDATE, ...options } }));
 
-/** `context` holds the sync fixtures and `activateControl`, which presses one control. */
-export async function openScreen({ text, steps, options }, context) {
-    const { page, launchWithServer } = context;
+/** `fixtures` holds the page and the sync fixtures. `activateControl` presses one control. */
+export async function openScreen({ text, steps, options }, fixtures, activateControl = clickControl) {
+    const { page, launchWithServer } = fixtures;
     await launchWithServer(page, options);
     await page.addStyleTag({ content: '[data-testid="dev-panel"] { display: none !important; }' });
     for (const runStep of steps) {
-        await runStep(context);
+        await runStep({ ...fixtures, activateControl });
     }
     await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
