@@ -6,7 +6,7 @@ import { formatDuration } from '../../lib/format/durations';
 import { formatCount, formatNumber } from '../../lib/format/numbers';
 import { estimateQueueDurationMs } from '../../lib/insights/reviewDurations';
 import { getCaughtUpMessage } from '../../lib/study/caughtUpMessage';
-import { buildQueue, countQueue } from '../../lib/study/queue';
+import { countTodaysQueue } from '../../lib/study/queue';
 import type { StudyData } from '../../lib/study/studyData';
 import { MINUTE_MS } from '../../lib/util/time';
 import { openExamList } from '../exam/examNavigation';
@@ -25,7 +25,7 @@ interface QueuePanelProps {
 
 /** Today's queue and the ways to start on it. */
 export function QueuePanel({ data }: QueuePanelProps): ReactElement {
-    const counts = countQueue(data, buildQueue(data));
+    const counts = countTodaysQueue(data);
     const dueCount = counts.learning + counts.review;
     const practiceButtons = (
         <ButtonRow>

@@ -1,11 +1,12 @@
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createTestCatalog, setEntitlement } from '../../test/support/testCatalog';
 import { gradeCard, openTestStore } from '../../test/support/testStore';
 import { setCardSuspended } from '../journal/actions';
-import { AGAIN, EASY, GOOD } from '../scheduling/grade';
+import { AGAIN, EASY, GOOD, GRADES } from '../scheduling/grade';
 import { updateSettings } from '../settings/settings';
 import { DAY_MS, MINUTE_MS } from '../util/time';
-import { buildQueue, findNextDue } from './queue';
+import { buildQueue, countQueue, countTodaysQueue, findNextDue } from './queue';
 import { readStudyData } from './studyData';
 
 const catalog = createTestCatalog();
@@ -53,6 +54,23 @@ test('a due card of a locked domain returns only with the entitlement', async ()
     expect(getQueueIds(store, { objectiveId: '2.1' })).toEqual([]);
     await setEntitlement(store, true);
     expect(getQueueIds(store)[0]).toBe('2.1/0');
+});
+
+test("today's counts equal those of the built queue", async () => {
+    const cardIds = catalog.cards.map((card) => card.id);
+    const steps = fc.array(fc.tuple(fc.constantFrom(...cardIds), fc.constantFrom(...GRADES), fc.nat(3 * DAY_MS)));
+    await fc.assert(
+        fc.asyncProperty(steps, fc.nat(12), async (reviews, newPerDay) => {
+            const { store, clock } = await openTestStore();
+            await updateSettings(store, { newPerDay });
+            for (const [cardId, grade, gapMs] of reviews) {
+                await gradeCard(store, cardId, grade);
+                clock.advanceBy(gapMs);
+            }
+            const data = readStudyData(store, catalog);
+            expect(countTodaysQueue(data)).toEqual(countQueue(data, buildQueue(data)));
+        }),
+    );
 });
 
 test('the next due time counts the cards that return together', async () => {

@@ -54,6 +54,16 @@ export function getNewCardAllowance({ progress, settings, time }: StudyData): nu
     return Math.max(0, settings.newPerDay - getDailyActivity(progress, time.today).newIntroduced);
 }
 
+/** The counts of `buildQueue(data)`, without the cost of ordering it. */
+export function countTodaysQueue(data: StudyData): QueueCounts {
+    const { cardStates } = data.progress;
+    const unseenOrDueCards = getActiveCards(data).filter(
+        (card) => (cardStates.get(card.id)?.due ?? 0) <= data.time.now,
+    );
+    const counts = countQueue(data, unseenOrDueCards);
+    return { ...counts, new: Math.min(counts.new, getNewCardAllowance(data)) };
+}
+
 export function countQueue(data: StudyData, queue: readonly CardSummary[]): QueueCounts {
     const counts = { new: 0, learning: 0, review: 0 };
     for (const card of queue) {
