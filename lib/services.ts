@@ -7,6 +7,8 @@ import type { StorageLock } from './storage/keyValueStore';
 import type { SyncServices } from './sync/syncService';
 import type { RandomSource } from './util/random';
 
+export type FontName = 'Inter_400Regular' | 'Inter_500Medium' | 'Inter_600SemiBold';
+
 /** Everything the app needs from outside. An entry point builds these and hands them to `startApp`. */
 export interface Services extends StoreDependencies {
     storageLock: StorageLock;
@@ -14,6 +16,8 @@ export interface Services extends StoreDependencies {
     content: ContentSource;
     notifications: NotificationService;
     files: FileService;
+    /** Registers a font family under each FontName. */
+    loadFonts(): Promise<void>;
     /** Absent in a build without a store adapter. */
     purchases?: PurchaseService;
     /** Absent in a build without a server address. */

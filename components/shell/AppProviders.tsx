@@ -1,8 +1,6 @@
-import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { FONT_ASSETS } from '../../constants/fonts';
 import { ServicesContext } from '../../contexts/ServicesContext';
 import { UserStoreContext } from '../../contexts/UserStoreContext';
 import type { StoreLoader } from '../../lib/journal/storeLoader';
@@ -15,15 +13,18 @@ import { StoreStatusScreen } from './StoreStatusScreen';
 interface AppProvidersProps {
     services: Services;
     storeLoader: StoreLoader;
+    fontsSettled: Promise<void>;
     children: ReactNode;
 }
 
 /** Draws `children` once the fonts and the user's data have loaded, and otherwise says why it cannot. */
-export function AppProviders({ services, storeLoader, children }: AppProvidersProps): ReactElement {
+export function AppProviders({ services, storeLoader, fontsSettled, children }: AppProvidersProps): ReactElement {
     const status = useSyncExternalStore(storeLoader.subscribe, storeLoader.getState);
-    const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-    const isLoading = status.name === 'loading' || !(areFontsLoaded || fontError);
+    const [areFontsSettled, setAreFontsSettled] = useState(false);
+    const isLoading = status.name === 'loading' || !areFontsSettled;
     const store = status.name === 'ready' ? status.store : null;
+
+    useEffect(() => void fontsSettled.then(() => setAreFontsSettled(true)), [fontsSettled]);
 
     useEffect(() => {
         if (!isLoading) {

@@ -1,6 +1,7 @@
 import type { Services } from '../../lib/services';
 import { commonServices } from '../commonServices';
 import { browserFiles } from './files';
+import { loadBrowserFonts } from './fonts';
 import { browserNotifications } from './notifications';
 import { createBrowserStorage } from './storage';
 import { browserStorageLock } from './storageLock';
@@ -12,5 +13,6 @@ export function createBrowserServices(): Services {
         storageLock: browserStorageLock,
         notifications: browserNotifications,
         files: browserFiles,
+        loadFonts: loadBrowserFonts,
     };
 }

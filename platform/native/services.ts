@@ -1,6 +1,7 @@
 import type { Services } from '../../lib/services';
 import { commonServices } from '../commonServices';
 import { nativeFiles } from './files';
+import { loadNativeFonts } from './fonts';
 import { nativeNotifications } from './notifications';
 import { nativeStorage, nativeStorageLock } from './storage';
 
@@ -11,5 +12,6 @@ export function createNativeServices(): Services {
         storageLock: nativeStorageLock,
         notifications: nativeNotifications,
         files: nativeFiles,
+        loadFonts: loadNativeFonts,
     };
 }
