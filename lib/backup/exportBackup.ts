@@ -6,6 +6,7 @@ import { REPORTS_RECORD } from '../reports/reports';
 import { SETTINGS_RECORD } from '../settings/settings';
 import { encodeTimestamp } from '../sync/protocol/timestamp';
 import { encodeEvent, encodeLog } from '../sync/protocol/wireEntries';
+import { sumBy } from '../util/math';
 import { mapSlices } from '../util/slices';
 import { BackupError, MAX_BACKUP_BYTES } from './backupError';
 import {
@@ -26,21 +27,25 @@ export async function createBackupFile(store: UserStore, onProgress: ProgressLis
     const reportLines = store
         .getRecord(REPORTS_RECORD)
         .map((report) => JSON.stringify({ ...report, createdAt: encodeTimestamp(report.createdAt) }));
-    const text = `{
+    const header = `{
 "format": "${BACKUP_FORMAT}",
 "version": ${BACKUP_VERSION},
 "exportedAt": "${encodeTimestamp(exportedAt)}",
 "settings": ${JSON.stringify(backupSettingsSchema.parse(store.getRecord(SETTINGS_RECORD)))},
 "reports": [\n${joinLines(reportLines)}\n],
 "events": [\n${joinLines(eventLines)}\n],
-"logs": [\n${joinLines(logLines)}\n]
-}\n`;
+"logs": [\n`;
+    // Joining 30 MB of logs into one string would block input.
+    const logParts = logLines
+        .filter((lines) => lines !== '')
+        .map((lines, index) => (index > 0 ? `,\n${lines}` : lines));
+    const textParts = [header, ...logParts, '\n]\n}\n'];
     // The length stands in for the size in bytes, because only report notes hold non-ASCII text.
-    if (text.length > MAX_BACKUP_BYTES) {
+    if (sumBy(textParts, (part) => part.length) > MAX_BACKUP_BYTES) {
         throw new BackupError({ code: 'export-too-large' });
     }
     const name = `${BACKUP_FORMAT}-${serializeLocalValue('date', new Date(exportedAt))}.json`;
-    return { name, mimeType: 'application/json', text };
+    return { name, mimeType: 'application/json', textParts };
 }
 
 /** Each returned string holds the lines of one slice. */

@@ -1,7 +1,8 @@
 export interface TextFile {
     name: string;
     mimeType: string;
-    text: string;
+    /** The text in order. Each part is written in one go, and input and rendering run between two parts. */
+    textParts: readonly string[];
 }
 
 /** The size is known before the text is read, so that an oversized file is refused quickly. */

@@ -18,7 +18,11 @@ function createReport(cardId) {
 }
 
 test('the file holds what an editor needs to find and fix the card', () => {
-    expect(createReportFile([createReport('1.1/0')], bank, false).text.split('\n')).toEqual([
+    expect(
+        createReportFile([createReport('1.1/0')], bank, false)
+            .textParts.join('')
+            .split('\n'),
+    ).toEqual([
         'Saltdeck card report',
         'Card: 1.1 · Prompt of 1.1/0',
         'Reason: Ambiguous',
@@ -32,10 +36,10 @@ test('the file holds what an editor needs to find and fix the card', () => {
 
 test('a paid card’s prompt is shared only while it is unlocked', () => {
     const reports = [createReport('2.1/0')];
-    expect(createReportFile(reports, bank, true).text).toContain('Prompt of 2.1/0');
-    expect(createReportFile(reports, bank, false).text).not.toContain('Prompt of 2.1/0');
+    expect(createReportFile(reports, bank, true).textParts.join('')).toContain('Prompt of 2.1/0');
+    expect(createReportFile(reports, bank, false).textParts.join('')).not.toContain('Prompt of 2.1/0');
 });
 
 test('a report of a removed card can still be shared', () => {
-    expect(createReportFile([createReport('removed')], bank, true).text).toContain('Card ID: removed');
+    expect(createReportFile([createReport('removed')], bank, true).textParts.join('')).toContain('Card ID: removed');
 });

@@ -19,7 +19,7 @@ export function createReportFile(reports: readonly CardReport[], bank: Bank, isP
     return {
         name: reports.length === 1 ? 'saltdeck-card-report.txt' : 'saltdeck-card-reports.txt',
         mimeType: 'text/plain',
-        text: reports.map((report) => formatReport(report, bank, isPro)).join('\n'),
+        textParts: [reports.map((report) => formatReport(report, bank, isPro)).join('\n')],
     };
 }
 

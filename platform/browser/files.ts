@@ -1,13 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { FileService } from '../../lib/files/fileService';
-import { writeTextInSlices } from '../../lib/files/textSlices';
+import { mapSlices } from '../../lib/util/slices';
 
 export const browserFiles: FileService = {
-    shareFile: async ({ name, mimeType, text }) => {
-        const parts: Blob[] = [];
-        await writeTextInSlices(text, (slice) => parts.push(new Blob([slice])));
+    shareFile: async ({ name, mimeType, textParts }) => {
+        const blobs = await mapSlices(textParts, 1, (parts) => new Blob(parts));
         const link = document.createElement('a');
-        link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+        link.href = URL.createObjectURL(new Blob(blobs, { type: mimeType }));
         link.download = name;
         link.click();
         URL.revokeObjectURL(link.href);

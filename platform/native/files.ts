@@ -2,13 +2,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileService } from '../../lib/files/fileService';
-import { writeTextInSlices } from '../../lib/files/textSlices';
+import { mapSlices } from '../../lib/util/slices';
 
 export const nativeFiles: FileService = {
-    shareFile: async ({ name, mimeType, text }) => {
+    shareFile: async ({ name, mimeType, textParts }) => {
         const file = new File(Paths.cache, name);
         file.create({ overwrite: true });
-        await writeTextInSlices(text, (slice) => file.write(slice, { append: true }));
+        await mapSlices(textParts, 1, ([part]) => file.write(part, { append: true }));
         await shareAsync(file.uri, { mimeType });
     },
     pickFile: async () => {

@@ -11,7 +11,7 @@ export function createPickedFile(text) {
 }
 
 export async function exportBackupText(store) {
-    return (await createBackupFile(store, () => {})).text;
+    return (await createBackupFile(store, () => {})).textParts.join('');
 }
 
 export async function restoreBackupText(store, text, options = {}) {
