@@ -1,19 +1,24 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useHasPainted } from './useHasPainted';
 
 /** Runs `onBack` for Android's Back while the screen is focused. Without it, Back leaves the screen. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
-    useFocusEffect(
-        useCallback(() => {
-            if (Platform.OS !== 'android' || !onBack) {
-                return;
-            }
-            const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    const navigation = useNavigation();
+    // Deferred, because the last listener runs first, and at launch the router adds its own after this screen's effects.
+    const hasPainted = useHasPainted();
+    useEffect(() => {
+        if (Platform.OS !== 'android' || !hasPainted || !onBack) {
+            return;
+        }
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            const isFocused = navigation.isFocused();
+            if (isFocused) {
                 onBack();
-                return true;
-            });
-            return () => subscription.remove();
-        }, [onBack]),
-    );
+            }
+            return isFocused;
+        });
+        return () => subscription.remove();
+    }, [hasPainted, navigation, onBack]);
 }

@@ -4,15 +4,18 @@ import { router, useNavigation } from 'expo-router';
 export function useReturnToHome(): () => void {
     const navigation = useNavigation();
     return () => {
-        const bottomRoute = navigation.getState()?.routes[0];
-        const areTabsOnTop = bottomRoute?.name === '(main)' && !bottomRoute.state?.index;
+        // Undefined when the screen was opened by its address, with nothing beneath it.
+        const mainStack = navigation.getState()?.routes[0].state;
+        const tabs = mainStack?.routes[0].state;
+        const areTabsOnTop = mainStack?.routes.length === 1;
+        const isHomeSelected = tabs?.routes[tabs.index ?? 0].name === 'index';
         if (router.canDismiss()) {
             router.dismissAll();
         }
-        if (areTabsOnTop) {
-            router.navigate('/');
-        } else {
+        if (!areTabsOnTop) {
             router.dismissTo('/');
+        } else if (!isHomeSelected) {
+            router.navigate('/');
         }
     };
 }

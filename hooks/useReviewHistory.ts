@@ -2,19 +2,21 @@ import { useMemo } from 'react';
 import { useUserStore } from '../contexts/UserStoreContext';
 import { buildReviewHistory, type PastReview } from '../lib/cardHistory/reviewHistory';
 import { createLazyResource } from '../lib/util/lazyResource';
+import { useFocusedStore } from './useFocusedStore';
 import { useResourceStatus, type ResourceStatus } from './useResourceStatus';
-import { useProgress } from './useStudyData';
 
-/** A card's reviews, oldest first. They are read again whenever progress changes. */
+/** A card's reviews, oldest first. They are read again whenever the card's state changes. */
 export function useReviewHistory(cardId: string): ResourceStatus<PastReview[]> {
     const store = useUserStore();
-    const progress = useProgress();
+    const cardState = useFocusedStore(store.subscribe, () => store.getProgress().cardStates.get(cardId));
     const resource = useMemo(
         () =>
             createLazyResource(async () =>
-                buildReviewHistory(await store.readEntries(), cardId, progress.undoneLogIds),
+                cardState
+                    ? buildReviewHistory(await store.readEntries(), cardId, store.getProgress().undoneLogIds)
+                    : [],
             ),
-        [cardId, progress, store],
+        [cardId, cardState, store],
     );
     return useResourceStatus(resource);
 }

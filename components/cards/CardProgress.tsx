@@ -3,6 +3,7 @@ import { useReviewHistory } from '../../hooks/useReviewHistory';
 import { useProgress } from '../../hooks/useStudyData';
 import { isCardSuspended } from '../../lib/journal/progress';
 import { Banner } from '../ui/Banner';
+import { Deferred } from '../ui/Deferred';
 import { Panel } from '../ui/Panel';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
@@ -40,10 +41,10 @@ export function CardProgress({ cardId }: CardProgressProps): ReactElement {
             )}
             {!history && !hasFailed && <Spinner />}
             {history && history.length > 0 && (
-                <>
+                <Deferred>
                     <ForgettingCurvePanel history={history} />
                     <ReviewHistoryGroup history={history} />
-                </>
+                </Deferred>
             )}
         </>
     );

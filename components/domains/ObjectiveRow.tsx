@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import type { ObjectiveMastery } from '../../lib/insights/mastery';
@@ -17,7 +17,12 @@ interface ObjectiveRowProps extends ObjectiveMastery {
 }
 
 /** An objective with its mastery. It opens the objective. */
-export function ObjectiveRow({ objective, mastery, missedCount, dueCount = 0 }: ObjectiveRowProps): ReactElement {
+export const ObjectiveRow = memo(function ObjectiveRow({
+    objective,
+    mastery,
+    missedCount,
+    dueCount = 0,
+}: ObjectiveRowProps): ReactElement {
     return (
         <Touchable onPress={() => openObjective(objective.id)} style={[layout.row, styles.row]}>
             <View style={styles.body}>
@@ -36,7 +41,7 @@ export function ObjectiveRow({ objective, mastery, missedCount, dueCount = 0 }: 
             <Icon glyph={ChevronRight} />
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },

@@ -1,7 +1,3 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Flag from 'lucide-react-native/icons/flag';
-import Puzzle from 'lucide-react-native/icons/puzzle';
-import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useUserStore } from '../../contexts/UserStoreContext';
@@ -18,34 +14,10 @@ import { Button } from '../ui/Button';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { Metric, MetricRow } from '../ui/Metric';
 import { Panel } from '../ui/Panel';
-import { Row } from '../ui/Row';
-import { RowGroup } from '../ui/RowGroup';
 import { Screen } from '../ui/Screen';
 import { TitleBar } from '../ui/TitleBar';
 import { ConflictingSittingPanel } from './ConflictingSittingPanel';
-
-const RULES = [
-    {
-        icon: Puzzle,
-        title: 'Hands-on exercises come first',
-        detail: 'They earn partial credit. A wrong answer costs no more than a blank one.',
-    },
-    {
-        icon: Flag,
-        title: 'Flag, skip and go back',
-        detail: 'You can change any answer until you submit.',
-    },
-    {
-        icon: EyeOff,
-        title: 'No feedback until the end',
-        detail: 'Then every answer is explained.',
-    },
-    {
-        icon: Timer,
-        title: 'The clock does not pause',
-        detail: 'It keeps running if you leave. When the time is up, your answers are submitted.',
-    },
-];
+import { ExamRules } from './ExamRules';
 
 interface ExamIntroProps {
     form: ExamForm;
@@ -85,11 +57,7 @@ export function ExamIntro({ form, onStarted }: ExamIntroProps): ReactElement {
                     message="You have seen these questions before, so this score will be labeled as a retake."
                 />
             )}
-            <RowGroup heading="How it works">
-                {RULES.map((rule) => (
-                    <Row key={rule.title} {...rule} />
-                ))}
-            </RowGroup>
+            <ExamRules />
         </Screen>
     );
 }

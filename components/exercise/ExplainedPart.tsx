@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '../../constants/theme';
-import { usePalette } from '../../contexts/PaletteContext';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -41,14 +41,9 @@ interface VerdictLineProps {
 
 export function VerdictLine({ verdict, text }: VerdictLineProps): ReactElement {
     const { tone, icon, label } = VERDICTS[verdict];
-    const backgroundColor = usePalette().tint[tone];
+    const { tint } = useColorStyles();
     return (
-        <View
-            accessible
-            role="group"
-            aria-label={`${label}: ${text}`}
-            style={[layout.row, styles.verdict, { backgroundColor }]}
-        >
+        <View accessible role="group" aria-label={`${label}: ${text}`} style={[layout.row, styles.verdict, tint[tone]]}>
             <Icon glyph={icon} size="small" tone={tone} />
             <Text variant="label" tone={tone} style={layout.shrink}>
                 {text}

@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 
 /** As many as show below the prompt on a phone. */
 const INITIAL_GROUP_COUNT = 1;
-const INITIAL_FIELD_COUNT = 4;
+const INITIAL_FIELD_COUNT = 2;
 
 type RenderBlank = (blank: BlankField, groupTitle: string | undefined) => ReactElement;
 

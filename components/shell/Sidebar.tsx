@@ -7,8 +7,9 @@ import { usePalette } from '../../contexts/PaletteContext';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { DomainTree } from './DomainTree';
+import { openTab } from './navigation';
 import { TabButton } from './TabButton';
-import { TAB_LINKS } from './tabLinks';
+import { TAB_LINKS, type TabLink } from './tabLinks';
 
 /** The tablet's navigation: the tabs, then the domains with their due counts. */
 export function Sidebar(): ReactElement {
@@ -33,6 +34,7 @@ export function Sidebar(): ReactElement {
                             link={link}
                             isSelected={link.path === pathname}
                             placement="sidebar"
+                            onSelect={selectTab}
                         />
                     ))}
                 </View>
@@ -43,6 +45,10 @@ export function Sidebar(): ReactElement {
             </ScrollView>
         </View>
     );
+}
+
+function selectTab(link: TabLink): void {
+    openTab(link.path);
 }
 
 const styles = StyleSheet.create({

@@ -5,16 +5,21 @@ import { usePalette } from '../../contexts/PaletteContext';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { openTab } from './navigation';
 import type { TabLink } from './tabLinks';
 
 interface TabButtonProps {
     link: TabLink;
     isSelected: boolean;
     placement: 'bar' | 'sidebar';
+    onSelect(link: TabLink): void;
 }
 
-export const TabButton = memo(function TabButton({ link, isSelected, placement }: TabButtonProps): ReactElement {
+export const TabButton = memo(function TabButton({
+    link,
+    isSelected,
+    placement,
+    onSelect,
+}: TabButtonProps): ReactElement {
     const palette = usePalette();
     const tone = isSelected ? 'accent' : 'neutral';
     const isHighlighted = isSelected && placement === 'sidebar';
@@ -22,7 +27,7 @@ export const TabButton = memo(function TabButton({ link, isSelected, placement }
         <Touchable
             role="tab"
             aria-selected={isSelected}
-            onPress={() => openTab(link.path)}
+            onPress={() => onSelect(link)}
             style={[styles[placement], isHighlighted && { backgroundColor: palette.tint.accent }]}
         >
             <Icon glyph={link.icon} tone={tone} />

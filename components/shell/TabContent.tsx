@@ -1,4 +1,5 @@
 import { useDeferredValue, type ReactNode } from 'react';
+import { PaletteContext, usePalette } from '../../contexts/PaletteContext';
 
 /** Home is the most visited tab, and Search holds a query. */
 const PERSISTENT_ROUTE_NAMES = ['index', 'search'];
@@ -13,5 +14,12 @@ interface TabContentProps {
 export function TabContent({ routeName, isSelected, children }: TabContentProps): ReactNode {
     const shouldMount = isSelected || PERSISTENT_ROUTE_NAMES.includes(routeName);
     const wasMounted = useDeferredValue(shouldMount);
-    return shouldMount || wasMounted ? children : null;
+    // A hidden tab follows a change of theme in the background too.
+    const palette = usePalette();
+    const deferredPalette = useDeferredValue(palette);
+    return (
+        (shouldMount || wasMounted) && (
+            <PaletteContext value={isSelected ? palette : deferredPalette}>{children}</PaletteContext>
+        )
+    );
 }

@@ -18,9 +18,13 @@ export function TabsLayout(): ReactElement {
         <SafeAreaInsetsContext value={screenInsets}>
             <Tabs
                 screenOptions={{ headerShown: false }}
-                tabBar={({ state }) =>
+                tabBar={({ state, navigation }) =>
                     !isTablet && (
-                        <BottomBar selectedRouteName={getSelectedRouteName(state)} bottomInset={insets.bottom} />
+                        <BottomBar
+                            selectedRouteName={getSelectedRouteName(state)}
+                            bottomInset={insets.bottom}
+                            onNavigate={navigation.navigate}
+                        />
                     )
                 }
                 screenLayout={({ route, navigation, children }) => (

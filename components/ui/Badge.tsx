@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE, type Tone } from '../../constants/theme';
-import { usePalette } from '../../contexts/PaletteContext';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -15,9 +15,9 @@ interface BadgeProps {
 
 /** A short status on a tinted pill. */
 export function Badge({ label, tone = 'neutral', icon, large = false }: BadgeProps): ReactElement {
-    const palette = usePalette();
+    const { tint } = useColorStyles();
     return (
-        <View style={[styles.badge, large && styles.large, { backgroundColor: palette.tint[tone] }]}>
+        <View style={[styles.badge, large && styles.large, tint[tone]]}>
             {icon && <Icon glyph={icon} size="small" tone={tone} />}
             <Text variant={large ? 'action' : 'tag'} tone={tone}>
                 {label}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CORNER, SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
@@ -29,10 +30,11 @@ export function Button({
     ...props
 }: ButtonProps): ReactElement {
     const palette = usePalette();
+    const { surface } = useColorStyles();
     const color = variant === 'filled' ? palette.textOnFill : palette.foreground[tone];
     const variantStyles = {
         filled: [styles.boxed, { backgroundColor: palette.foreground[tone], borderColor: palette.foreground[tone] }],
-        outlined: [styles.boxed, { backgroundColor: palette.surface, borderColor: palette.hairline }],
+        outlined: [styles.boxed, surface],
         text: null,
     };
     return (

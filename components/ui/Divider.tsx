@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../contexts/PaletteContext';
+import { useColorStyles } from '../../hooks/useColorStyles';
 
 export function Divider(): ReactElement {
-    return <View style={[styles.line, { backgroundColor: usePalette().hairline }]} />;
+    return <View style={[styles.line, useColorStyles().hairline]} />;
 }
 
 const styles = StyleSheet.create({

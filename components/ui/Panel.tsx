@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CORNER, SPACE } from '../../constants/theme';
-import { usePalette } from '../../contexts/PaletteContext';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { layout } from './layout';
 import { Text } from './Text';
 
@@ -15,10 +15,9 @@ interface PanelProps extends ViewProps {
 
 /** The bordered surface that content sits on. */
 export function Panel({ title, trailing, flush = false, style, children, ...props }: PanelProps): ReactElement {
-    const palette = usePalette();
-    const colors = { backgroundColor: palette.surface, borderColor: palette.hairline };
+    const { surface } = useColorStyles();
     return (
-        <View {...props} style={[styles.panel, !flush && styles.padded, colors, style]}>
+        <View {...props} style={[styles.panel, !flush && styles.padded, surface, style]}>
             {title !== undefined && (
                 <View style={layout.spreadRow}>
                     <Text variant="heading" headingLevel={2} style={layout.shrink}>

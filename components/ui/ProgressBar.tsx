@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CORNER, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { clamp } from '../../lib/util/math';
 
 interface ProgressBarProps {
@@ -14,6 +15,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ ratio, label, tone = 'accent' }: ProgressBarProps): ReactElement {
     const palette = usePalette();
+    const { hairline } = useColorStyles();
     const percent = Math.round(clamp(ratio, 0, 1) * 100);
     const accessibilityProps: ViewProps = label
         ? {
@@ -26,7 +28,7 @@ export function ProgressBar({ ratio, label, tone = 'accent' }: ProgressBarProps)
           }
         : { 'aria-hidden': true };
     return (
-        <View {...accessibilityProps} style={[styles.bar, { backgroundColor: palette.hairline }]}>
+        <View {...accessibilityProps} style={[styles.bar, hairline]}>
             <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette.foreground[tone] }]} />
         </View>
     );

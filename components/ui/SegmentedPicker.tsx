@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '../../constants/theme';
-import { usePalette } from '../../contexts/PaletteContext';
+import { useColorStyles } from '../../hooks/useColorStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,10 +15,9 @@ interface SegmentedPickerProps<Value> {
 
 /** One choice among a few short options. */
 export function SegmentedPicker<Value>({ label, options, value, onChange }: SegmentedPickerProps<Value>): ReactElement {
-    const palette = usePalette();
-    const trackColors = { backgroundColor: palette.surface, borderColor: palette.hairline };
+    const { surface, tint } = useColorStyles();
     return (
-        <View role="radiogroup" aria-label={label} style={[styles.track, trackColors]}>
+        <View role="radiogroup" aria-label={label} style={[styles.track, surface]}>
             {options.map((option) => {
                 const isChecked = option.value === value;
                 return (
@@ -27,7 +26,7 @@ export function SegmentedPicker<Value>({ label, options, value, onChange }: Segm
                         role="radio"
                         aria-checked={isChecked}
                         onPress={() => onChange(option.value)}
-                        style={[styles.segment, isChecked && { backgroundColor: palette.tint.accent }]}
+                        style={[styles.segment, isChecked && tint.accent]}
                     >
                         <Text variant={isChecked ? 'action' : 'label'} tone={isChecked ? 'accent' : 'neutral'} centered>
                             {option.label}

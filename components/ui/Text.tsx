@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { FONT_FAMILY } from '../../constants/fonts';
-import type { Palette, Tone } from '../../constants/theme';
-import { usePalette } from '../../contexts/PaletteContext';
-import { memoizeByIdentity } from '../../lib/util/memoize';
+import type { Tone } from '../../constants/theme';
+import { useColorStyles } from '../../hooks/useColorStyles';
 
 export type TextVariant = keyof typeof textStyles;
 
@@ -16,15 +15,9 @@ interface TextProps extends NativeTextProps {
     headingLevel?: 1 | 2 | 3;
 }
 
-/** Shared style objects resolve faster than a new one for each piece of text. */
-const getColorStyles = memoizeByIdentity(({ text, foreground }: Palette) => {
-    const entries = Object.entries({ main: text, ...foreground }).map(([name, color]) => [name, { color }] as const);
-    return StyleSheet.create(Object.fromEntries(entries));
-});
-
 /** All text in the app. */
 export function Text({ variant = 'body', tone, centered, headingLevel, style, ...props }: TextProps): ReactElement {
-    const colorStyle = getColorStyles(usePalette())[tone ?? 'main'];
+    const colorStyle = useColorStyles().text[tone ?? 'main'];
     const headingProps = headingLevel && { role: 'heading' as const, 'aria-level': headingLevel };
     return (
         <NativeText
