@@ -4,7 +4,7 @@ import type { ExamForm } from '../../lib/content/examTypes';
 import { filterAnswerIndexes, getOutcome, type AnswerFilter } from '../../lib/exam/answers';
 import type { ExamResult } from '../../lib/exam/examResults';
 import { findItemByFingerprint } from '../../lib/exam/fingerprint';
-import { ItemScrollView } from '../exercise/ItemScrollView';
+import { ItemScrollView } from '../question/ItemScrollView';
 import { navigateBack } from '../shell/navigation';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';

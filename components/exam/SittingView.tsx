@@ -7,7 +7,7 @@ import type { ExamForm } from '../../lib/content/examTypes';
 import { countAttempted } from '../../lib/exam/answers';
 import type { Sitting } from '../../lib/exam/sitting';
 import { ItemInput } from '../exercise/ItemInput';
-import { ItemScrollView } from '../exercise/ItemScrollView';
+import { ItemScrollView } from '../question/ItemScrollView';
 import { QuestionPrompt } from '../question/QuestionPrompt';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { IconButton } from '../ui/IconButton';

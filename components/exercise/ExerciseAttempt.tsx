@@ -7,6 +7,7 @@ import { createShuffleSeed } from '../../lib/exam/displayOrder';
 import { recordExerciseResult } from '../../lib/exam/exerciseResults';
 import { EMPTY_RESPONSE } from '../../lib/exam/responses';
 import { countCorrectParts, countEmptyParts, getAnswerKey } from '../../lib/exam/scoring';
+import { ItemScrollView } from '../question/ItemScrollView';
 import { QuestionPrompt } from '../question/QuestionPrompt';
 import { navigateBack } from '../shell/navigation';
 import { Banner } from '../ui/Banner';
@@ -18,7 +19,6 @@ import { Text } from '../ui/Text';
 import { TitleBar } from '../ui/TitleBar';
 import { ItemExplanation } from './ItemExplanation';
 import { ItemInput } from './ItemInput';
-import { ItemScrollView } from './ItemScrollView';
 
 interface ExerciseAttemptProps {
     exercise: Exercise;

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useQuizSession } from '../../hooks/useQuizSession';
 import { formatCount } from '../../lib/format/numbers';
 import type { QuizLength } from '../../lib/study/quizSelection';
 import type { StudyScope } from '../../lib/study/studyData';
 import { CardMenuButton } from '../cards/CardMenuButton';
+import { ItemScrollView } from '../question/ItemScrollView';
 import { navigateBack } from '../shell/navigation';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -73,12 +72,7 @@ export function QuizSessionView({ scope, length }: QuizSessionViewProps): ReactE
     return (
         <Screen scrolls={false} header={header} footer={footer}>
             {/* The key starts each question at the top, with a new double-tap guard. */}
-            <ScrollView
-                key={question.card.id}
-                tabIndex={0}
-                style={styles.scroller}
-                contentContainerStyle={styles.content}
-            >
+            <ItemScrollView key={question.card.id}>
                 {questionNumber === 1 && questionCount < length && (
                     <Banner
                         tone="info"
@@ -86,16 +80,10 @@ export function QuizSessionView({ scope, length }: QuizSessionViewProps): ReactE
                     />
                 )}
                 <QuizQuestionView question={question} onSelect={session.selectOption} />
-            </ScrollView>
+            </ItemScrollView>
             <KeyboardShortcuts
                 handlers={isAnswered ? { Enter: session.showNextQuestion, Space: session.showNextQuestion } : {}}
             />
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    // The scroll indicator belongs in the screen's gutter, not over the options.
-    scroller: { marginHorizontal: -SPACE.lg },
-    content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
-});
