@@ -3,7 +3,7 @@ import { useToast } from '../contexts/ToastContext';
 import { useUserStore } from '../contexts/UserStoreContext';
 import { updateSettings, type SettingsChanges } from '../lib/settings/settings';
 
-export const SAVE_FAILED_MESSAGE = 'That change was not saved. Free up some storage and try again.';
+const SAVE_FAILED_MESSAGE = 'That change was not saved. Free up some storage and try again.';
 
 /** Awaits a write and tells the user when it fails. Resolves to whether it was saved. */
 export function useSave(): (write: Promise<unknown>) => Promise<boolean> {

@@ -9,7 +9,7 @@ export interface ReviewDurations {
     passMs: number;
 }
 
-export const DEFAULT_REVIEW_DURATIONS: ReviewDurations = { acquisitionMs: 20 * SECOND_MS, passMs: 8 * SECOND_MS };
+const DEFAULT_REVIEW_DURATIONS: ReviewDurations = { acquisitionMs: 20 * SECOND_MS, passMs: 8 * SECOND_MS };
 
 const DEFAULT_FIRST_PASS_RATE = 0.7;
 

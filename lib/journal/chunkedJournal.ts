@@ -5,7 +5,7 @@ import { sumBy } from '../util/math';
 import { decodeChunk, encodeChunk, type EncodedChunk } from './chunkCodec';
 import type { JournalEntry } from './entries';
 
-export const CHUNK_KEY_PREFIX = 'journal/';
+const CHUNK_KEY_PREFIX = 'journal/';
 
 /** A grade rewrites the last chunk, so chunks stay small: 250 reviews. */
 const MAX_CHUNK_LENGTH = 25_000;

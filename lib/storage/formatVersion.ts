@@ -2,8 +2,8 @@ import { readText } from './checksummedValue';
 import type { KeyValueStore } from './keyValueStore';
 import { StorageError } from './storageError';
 
-export const FORMAT_VERSION = 1;
-export const FORMAT_VERSION_KEY = 'format-version';
+const FORMAT_VERSION = 1;
+const FORMAT_VERSION_KEY = 'format-version';
 
 /** Writes the version into a new store, and refuses a store that a newer release has written. */
 export async function ensureFormatVersion(storage: KeyValueStore, keys: readonly string[]): Promise<void> {
