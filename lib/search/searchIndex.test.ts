@@ -147,3 +147,11 @@ describe('ranking', () => {
 test.each(['', '   ', '?!*(', '密码'])('the query "%s" has no words and matches nothing', (query) => {
     expect(index.findMatches(query)).toMatchObject({ cards: { items: [] }, glossary: { items: [] }, definitions: [] });
 });
+
+test.each([
+    ['ph', 'the start of an answer', ['phishing']],
+    ['fi', 'a whole word of a prompt', ['802-1x']],
+    ['ha', 'no longer word of an explanation', []],
+])('the two letters "%s" match %s', (query, _description, expectedIds) => {
+    expect(findCardIds(query)).toEqual(expectedIds);
+});

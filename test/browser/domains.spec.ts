@@ -52,7 +52,8 @@ test('the card list shows the new state of a card after a session', async ({ pag
     await expect(getCardRow(page, card)).toContainText('Learning');
     await getStudyButton(page).click();
     await gradeShownCard(page, 'Good');
-    await finishSession(page);
+    await getButton(page, 'Done').click();
+    await getButton(page, 'Back').click();
     await expect(getCardRow(page, card)).toContainText('Review');
 });
 
@@ -90,7 +91,7 @@ test('a card suspended in Objective Detail stays out of Study and Quiz until it 
     await test.step('a whole study session skips the card', async () => {
         await getStudyButton(page).click();
         expect(await gradeShownCard(page, 'Good')).toBe(otherCard);
-        await getButton(page, 'Finish').click();
+        await getButton(page, 'Back').click();
     });
     await test.step('a whole quiz skips the card', async () => {
         await startQuiz(page);
@@ -111,4 +112,23 @@ test('a card suspended in Objective Detail stays out of Study and Quiz until it 
         await startQuiz(page);
         expect(await getShownCard(page)).toBe(card);
     });
+});
+
+test('Finish leads from the session of an objective to Home, with no screen left beneath it', async ({ page }) => {
+    await launchApp(page, { path: '/domains' });
+    await page.getByRole('button', { name: objectiveName }).click();
+    await getStudyButton(page).click();
+    await gradeShownCard(page, 'Good');
+    await finishSession(page);
+    await expect(getHeading(page, 'Today')).toBeVisible();
+    await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
+    await expect(page.getByText('cards seen')).toHaveCount(0);
+});
+
+test('the summary of an objective counts the cards that are still due elsewhere', async ({ page }) => {
+    const prepare = createDueCards([bank.cards[0], objectiveCards[0]]);
+    await launchApp(page, { path: objectivePath, settings: { newPerDay: 0 }, prepare });
+    await getStudyButton(page).click();
+    await gradeShownCard(page, 'Good');
+    await expect(page.getByText('1 other card is still due.')).toBeVisible();
 });

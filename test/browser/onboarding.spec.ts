@@ -55,6 +55,15 @@ test('an exam date in the past is refused with a message, and the suggested date
     await expect(page.getByText('60 days until your exam')).toBeVisible();
 });
 
+test('typing a day that the month lacks does not keep its first digit', async ({ page }) => {
+    await openSetupStep(page);
+    await getButton(page, 'Add date').click();
+    await page.getByLabel('Exam date').pressSequentially('0631');
+    await expect(page.getByRole('alert')).toContainText('Not saved');
+    await getButton(page, 'Get started').click();
+    await expect(page.getByText('60 days until your exam')).toBeVisible();
+});
+
 test('Space toggles the reminder switch', async ({ page }) => {
     await openSetupStep(page);
     await page.getByRole('switch').press('Space');

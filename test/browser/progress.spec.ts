@@ -2,7 +2,7 @@ import { AGAIN, EASY, GOOD } from '../../lib/scheduling/grade';
 import { DAY_MS } from '../../lib/util/time';
 import { bank } from '../support/builtContent';
 import { gradeCard } from '../support/testStore';
-import { finishSession, getButton, gradeShownCard, launchApp, openTab } from './support/appDriver';
+import { finishSession, getButton, getHeading, gradeShownCard, launchApp, openTab } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
 const REVIEWS_TITLE = 'Reviews per day';
@@ -119,4 +119,12 @@ test('Progress shows a review made since it was last open', async ({ page }) => 
     await finishSession(page);
     await openTab(page, 'Progress');
     await expect(page.getByLabel('Reviews, last 30 days: 1')).toBeVisible();
+});
+
+test('a session started from Progress finishes on Home', async ({ page }) => {
+    await launchApp(page, { path: '/progress' });
+    await getButton(page, 'Start studying').click();
+    await gradeShownCard(page, 'Good');
+    await finishSession(page);
+    await expect(getHeading(page, 'Today')).toBeVisible();
 });

@@ -180,3 +180,16 @@ test('suspending the question on screen replaces it', async ({ page }) => {
     await expect(page.getByTestId('prompt')).not.toHaveText(card.prompt);
     await expect(page.getByText('1 of 10', { exact: true })).toBeVisible();
 });
+
+test('on a tablet, a missed objective opens without the sidebar and leads back to the summary', async ({ page }) => {
+    await page.setViewportSize({ width: 1180, height: 820 });
+    await launchApp(page);
+    await startQuiz(page);
+    await answerShownQuestion(page, { correctly: false });
+    await getButton(page, 'Done').click();
+    await page.getByRole('button', { name: /1 missed$/ }).click();
+    await expect(getHeading(page, 'Mastery')).toBeVisible();
+    await expect(page.getByRole('tablist')).toHaveCount(0);
+    await getButton(page, 'Back').click();
+    await expect(getHeading(page, '0 of 1 correct')).toBeVisible();
+});

@@ -3,6 +3,7 @@ import { completeOnboarding, getButton, getHeading, launchApp, openTab, readSave
 import { expect } from './support/fixtures';
 import { submitReset } from './support/settingsDriver';
 import { failStorageWrites } from './support/storageFaults';
+import { getSyncSwitch } from './support/syncDriver';
 import { test } from './support/syncFixtures';
 
 test('Reset is enabled only by the word RESET', async ({ page }) => {
@@ -36,6 +37,13 @@ test('Reset warns a signed-in user that every device is reset', async ({ page, l
     await getButton(page, 'Reset progress').click();
     await expect(page.getByRole('dialog')).toContainText('every device on your account is reset');
     await expect(getButton(page, 'Reset every device')).toBeVisible();
+});
+
+test('with sync off, Reset says when the other devices are reset', async ({ page, launchSignedIn }) => {
+    await launchSignedIn(page);
+    await getSyncSwitch(page).click();
+    await getButton(page, 'Reset progress').click();
+    await expect(page.getByRole('dialog')).toContainText('reset when you turn it on again');
 });
 
 test('a signed-in reset reaches the other device', async ({ page: phone, tablet, launchSignedIn, countServerLogs }) => {

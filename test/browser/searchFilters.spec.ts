@@ -62,7 +62,7 @@ test('Study covers exactly the results, and the list then shows their new state'
     await toggleFilter(page, 'Starred');
     await getButton(page, 'Study 1 card').click();
     expect(await gradeShownCard(page, 'Easy')).toBe(starredCard);
-    await getButton(page, 'Finish').click();
+    await getButton(page, 'Back').click();
     await expect(getCardRows(page).getByText('Review', { exact: true })).toBeVisible();
 });
 

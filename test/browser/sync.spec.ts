@@ -71,7 +71,8 @@ test('two offline devices end with the union of their reviews and the same due c
         await device.context().setOffline(false);
         await expect(getSyncStatus(device, 'Up to date')).toBeVisible();
     }
-    await getButton(phone, 'Sync now').click();
+    // The phone reconnected first, so the tablet's reviews come with its next idle pull.
+    await phone.clock.fastForward(MINUTE_MS);
 
     for (const device of [phone, tablet]) {
         await expect.poll(() => readSavedEntries(device)).toHaveLength(7);
