@@ -60,19 +60,20 @@ export function saveSitting(store: UserStore, sitting: Sitting): Promise<void> {
     return writeIfStored(store, sitting.id, (writer) => writer.saveRecord(SITTING_RECORD, sitting));
 }
 
-/** Ends the sitting without a result. */
+/** Ends the sitting, and adds no result. */
 export function discardSitting(store: UserStore, sittingId: string): Promise<void> {
     return writeIfStored(store, sittingId, (writer) => writer.saveRecord(SITTING_RECORD, null));
 }
 
 /** Saves the result, then clears the record. Repeating it after a failure of either write adds no second result. */
-export function submitSitting(store: UserStore, sitting: Sitting): Promise<void> {
-    return writeIfStored(store, sitting.id, async (writer) => {
+export async function submitSitting(store: UserStore, sitting: Sitting): Promise<void> {
+    await writeIfStored(store, sitting.id, async (writer) => {
         if (!isSubmitted(store, sitting.id)) {
             await writer.appendEntries([createResultEvent(store, sitting)]);
         }
-        await writer.saveRecord(SITTING_RECORD, null);
     });
+    // A write of its own, so that the result shows without waiting for it.
+    await discardSitting(store, sitting.id);
 }
 
 /** Maintains a sitting that is not on screen: submits it when expired or half submitted, and saves a moved deadline. */
