@@ -7,7 +7,7 @@ import { expect } from './support/fixtures';
 import { getSyncStatus, signIn } from './support/syncDriver';
 import { test } from './support/syncFixtures';
 
-/** FULL_RUN=1 clears the queue on each of the 60 days. The short form has shorter sessions on fewer days. */
+/** FULL_RUN=1 follows the plan on each of the 60 days, and saves each day's Home in test-results/ for review. */
 const IS_FULL_RUN = Boolean(process.env.FULL_RUN);
 const MAX_DAILY_GRADES = IS_FULL_RUN ? Infinity : 60;
 const EXAM_DAY = 60;
@@ -66,6 +66,24 @@ test('a candidate prepares for 60 days, and both devices hold every review', asy
         await expect(phone.getByText('Your plan: 30 minutes a day')).toBeVisible();
     }
 
+    /** Does everything that Home asks for, and returns the number of grades. */
+    async function followPlan(day) {
+        await getRow(phone, 'Exam plan').waitFor();
+        await phone.screenshot({ path: test.info().outputPath(`day-${day}-before.png`) });
+        if (await phone.getByText('Update your plan').isVisible()) {
+            await applyPlan();
+        }
+        const queueGradeCount = await runStudySession(phone, getButton(phone, 'Study'));
+        await phone.reload();
+        await getRow(phone, 'Exam plan').waitFor();
+        await phone.screenshot({ path: test.info().outputPath(`day-${day}-after.png`) });
+        const finalReviewButton = phone.getByRole('button', { name: /^Review \d+ weakest/ });
+        return (
+            queueGradeCount +
+            ((await finalReviewButton.isVisible()) ? await runStudySession(phone, finalReviewButton) : 0)
+        );
+    }
+
     const eventsByDay = {
         0: async () => {
             await getButton(phone, 'Skip').click();
@@ -118,7 +136,7 @@ test('a candidate prepares for 60 days, and both devices hold every review', asy
         if (IS_FULL_RUN ? !BREAK_DAYS.includes(day) : SHORT_FORM_DAYS.includes(day)) {
             await reopenApp(phone, getNoon(day));
             await eventsByDay[day]?.();
-            gradeCount += await runStudySession(phone, getButton(phone, 'Study'));
+            gradeCount += await (IS_FULL_RUN ? followPlan(day) : runStudySession(phone, getButton(phone, 'Study')));
         }
     }
 
