@@ -15,8 +15,12 @@ export function NeedsWorkGroup({ data }: NeedsWorkGroupProps): ReactElement {
     const rows = rankWeakestObjectives(data)
         .slice(0, ROW_COUNT)
         .map((objective) => getObjectiveMastery(data, objective));
+    const hasStarted = rows.some((row) => row.mastery !== null);
     return (
-        <RowGroup heading={rows.some((row) => row.mastery !== null) ? 'Needs work' : 'Up first'}>
+        <RowGroup
+            heading={hasStarted ? 'Needs work' : 'Up first'}
+            footnote={hasStarted ? 'Ranked by expected mastery a week from now' : undefined}
+        >
             {rows.map((row) => (
                 <ObjectiveRow key={row.objective.id} {...row} />
             ))}
