@@ -56,5 +56,10 @@ module.exports = defineConfig([
             ],
         },
     },
+    {
+        // Expo's config allows `require` for assets, but its list lacks this type.
+        files: ['platform/browser/fonts.ts'],
+        rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.woff2$'] }] },
+    },
     { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -6,10 +6,10 @@ import { useHasPainted } from './useHasPainted';
 /** Runs `onBack` for Android's Back while the screen is focused. Without it, Back leaves the screen. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
     const navigation = useNavigation();
-    // Deferred, because the last listener runs first, and at launch the router adds its own after this screen's effects.
+    // The newest listener runs first, and at launch the router adds its own last, so the effect repeats after a paint.
     const hasPainted = useHasPainted();
     useEffect(() => {
-        if (Platform.OS !== 'android' || !hasPainted || !onBack) {
+        if (Platform.OS !== 'android' || !onBack) {
             return;
         }
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -16,8 +16,8 @@ export function SettingsScreen(): ReactElement {
             <PageTitle title="Settings" />
             <StudySection />
             <ReminderSection />
-            <SyncSection />
             <Deferred>
+                <SyncSection />
                 <AppearanceSection />
                 <PurchaseSection />
                 <DataSection />

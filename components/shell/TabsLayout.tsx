@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useMemo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { useIsTablet } from '../../hooks/useIsTablet';
@@ -7,7 +8,9 @@ import { BottomBar } from './BottomBar';
 import { TabContent } from './TabContent';
 
 // On by default on phones. In a browser it takes hidden tabs out of the layout and the keyboard order.
-enableScreens();
+if (Platform.OS === 'web') {
+    enableScreens();
+}
 
 /** The five tabs. On a phone the bottom bar takes the bottom safe area. */
 export function TabsLayout(): ReactElement {

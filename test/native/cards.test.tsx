@@ -21,5 +21,7 @@ test('a report filed by long-press reaches the share sheet', async () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Typo' }));
     await pressButton('Save report');
     await pressButton('Share report');
-    expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ text: expect.stringContaining('Reason: Typo') }));
+    expect(shareFile).toHaveBeenCalledWith(
+        expect.objectContaining({ textParts: [expect.stringContaining('Reason: Typo')] }),
+    );
 });
