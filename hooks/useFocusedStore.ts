@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import type { Subscribe } from '../lib/util/observable';
 
 /** Like `useSyncExternalStore`, but a hidden screen is not redrawn: it catches up when it regains focus. */
@@ -13,10 +13,14 @@ export function useFocusedStore<State>(subscribe: Subscribe, getState: () => Sta
  */
 export function useFocusedListener(subscribe: Subscribe, listener: () => void): void {
     const subscribeWhileFocused = useFocusedSubscribe(subscribe);
-    const callListener = useEffectEvent(listener);
+    // A ref, because React 19.2 never updates a `useEffectEvent` inside a memoized component.
+    const listenerRef = useRef(listener);
     useEffect(() => {
-        callListener();
-        return subscribeWhileFocused(() => callListener());
+        listenerRef.current = listener;
+    });
+    useEffect(() => {
+        listenerRef.current();
+        return subscribeWhileFocused(() => listenerRef.current());
     }, [subscribeWhileFocused]);
 }
 
