@@ -75,7 +75,8 @@ export const CardResults = memo(function CardResults({
             )}
         </View>
     );
-    return <CardList ref={listRef} cards={cards} showsAnswers={hasQuery} header={header} />;
+    // The key drops the deferred rows at once when a refund locks their cards.
+    return <CardList key={String(isPro)} ref={listRef} cards={cards} showsAnswers={hasQuery} header={header} />;
 });
 
 const styles = StyleSheet.create({
