@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import type { Subscribe } from '../lib/util/observable';
 
-/** Like `useSyncExternalStore`, but a hidden screen is not redrawn: it catches up when it regains focus. */
+/** Like `useSyncExternalStore`, but a hidden screen is not re-rendered: it catches up when it regains focus. */
 export function useFocusedStore<State>(subscribe: Subscribe, getState: () => State): State {
     return useSyncExternalStore(useFocusedSubscribe(subscribe), getState);
 }

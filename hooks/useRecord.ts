@@ -9,7 +9,7 @@ export function useRecord<Value>(definition: RecordDefinition<Value>): Value {
     return useSyncExternalStore(store.subscribe, () => store.getRecord(definition));
 }
 
-/** Redraws only when this one setting changes. */
+/** Re-renders only when this one setting changes. */
 export function useSetting<Field extends keyof Settings>(field: Field): Settings[Field] {
     const store = useUserStore();
     return useSyncExternalStore(store.subscribe, () => store.getRecord(SETTINGS_RECORD)[field]);

@@ -11,7 +11,7 @@ interface CardBadgesProps {
     cardId: string;
 }
 
-/** A card's state and marks. It subscribes to progress itself, so that a write does not redraw whole rows. */
+/** A card's state and marks. It subscribes to progress itself, so that a write does not re-render whole rows. */
 export function CardBadges({ cardId }: CardBadgesProps): ReactElement {
     const progress = useProgress();
     return (

@@ -5,7 +5,7 @@ import { PanelList } from '../ui/PanelList';
 import { CardMenuSheet } from './CardMenuSheet';
 import { CardRow } from './CardRow';
 
-/** As many as show on a phone. */
+/** The rows that fit a phone's viewport. */
 const INITIAL_ROW_COUNT = 4;
 
 interface CardListProps {
@@ -20,9 +20,9 @@ interface CardListProps {
 export function CardList({ cards, showsAnswers, header, ref }: CardListProps): ReactElement {
     // The menu lives outside the rows: the keyboard or a rotation can unmount a row while a report is being typed.
     const [menuCard, setMenuCard] = useState<Card | null>(null);
-    // A keystroke redraws the first rows at once, and the others in a background render.
+    // A keystroke re-renders the first rows at once, and the others in a background render.
     const deferredCards = useDeferredValue(cards);
-    const drawnCards = useMemo(
+    const renderedCards = useMemo(
         () => [...cards.slice(0, INITIAL_ROW_COUNT), ...deferredCards.slice(INITIAL_ROW_COUNT, cards.length)],
         [cards, deferredCards],
     );
@@ -37,7 +37,7 @@ export function CardList({ cards, showsAnswers, header, ref }: CardListProps): R
         <>
             <PanelList
                 ref={ref}
-                data={drawnCards}
+                data={renderedCards}
                 // Index keys let a keystroke update the rows in place, which costs less than mounting new ones.
                 keyExtractor={(_card, index) => String(index)}
                 renderItem={renderRow}

@@ -21,7 +21,7 @@ interface QuestionGridProps {
 
 /** Numbered cells that jump to a question, under a legend that counts each status. */
 export function QuestionGrid({ cells, currentIndex, onSelect }: QuestionGridProps): ReactElement {
-    const drawnCount = useDeferredValue(cells.length, INITIAL_CELL_COUNT);
+    const renderedCount = useDeferredValue(cells.length, INITIAL_CELL_COUNT);
     const availableWidth = useWindowDimensions().width - 2 * SPACE.lg;
     const columnCount = Math.min(Math.floor(availableWidth / MIN_SLOT_SIZE), MAX_COLUMN_COUNT);
     // Just under 100, so that rounding cannot wrap the last column.
@@ -32,7 +32,7 @@ export function QuestionGrid({ cells, currentIndex, onSelect }: QuestionGridProp
             <View style={styles.grid}>
                 {cells.map((cell, position) => (
                     <View key={cell.itemIndex} style={[styles.slot, slotWidth]}>
-                        {position < drawnCount && (
+                        {position < renderedCount && (
                             <QuestionCell {...cell} isCurrent={cell.itemIndex === currentIndex} onSelect={onSelect} />
                         )}
                     </View>

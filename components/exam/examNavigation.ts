@@ -15,7 +15,7 @@ export function getResultHref(resultId: string): Href {
 
 export function replaceExamWithResult(resultId: string): void {
     if (router.canGoBack()) {
-        // Two steps, because `dismissTo` would change the parameters of every screen beneath and redraw them.
+        // Two steps, because `dismissTo` would change the parameters of every screen beneath and re-render them.
         router.back();
         router.navigate(getResultHref(resultId));
     } else {

@@ -7,7 +7,7 @@ import { layout } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 
-/** As many as show below the prompt on a phone. */
+/** The groups and fields that fit below the prompt in a phone's viewport. */
 const INITIAL_GROUP_COUNT = 1;
 const INITIAL_FIELD_COUNT = 2;
 
@@ -20,10 +20,10 @@ interface FieldGroupsProps {
 
 /** The panels of a match or table item, the same before and after it is answered. */
 export function FieldGroups({ groups, renderBlank }: FieldGroupsProps): ReactElement {
-    const drawnGroups = useIncrementalList(groups, INITIAL_GROUP_COUNT);
+    const renderedGroups = useIncrementalList(groups, INITIAL_GROUP_COUNT);
     return (
         <View style={layout.stack}>
-            {drawnGroups.map((group, groupIndex) => (
+            {renderedGroups.map((group, groupIndex) => (
                 <FieldPanel key={groupIndex} {...group} renderBlank={renderBlank} />
             ))}
         </View>
@@ -35,10 +35,10 @@ interface FieldPanelProps extends FieldGroup {
 }
 
 function FieldPanel({ title, fields, renderBlank }: FieldPanelProps): ReactElement {
-    const drawnFields = useIncrementalList(fields, INITIAL_FIELD_COUNT);
+    const renderedFields = useIncrementalList(fields, INITIAL_FIELD_COUNT);
     return (
         <Panel title={title}>
-            {drawnFields.map((field, fieldIndex) => (
+            {renderedFields.map((field, fieldIndex) => (
                 <Fragment key={fieldIndex}>
                     {fieldIndex > 0 && <Divider />}
                     {field.kind === 'blank' ? (

@@ -26,13 +26,13 @@ export function MainLayout(): ReactElement {
     );
 }
 
-/** True for a second copy of this layout, which a link in a quiz's summary pushes above the quiz. */
+/** True for a second instance of this layout, which a link in a quiz's summary pushes above the quiz. */
 function useIsAboveSession(): boolean {
     const { key, name } = useRoute();
-    const firstCopy = useNavigation()
+    const firstInstance = useNavigation()
         .getState()
         ?.routes.find((route) => route.name === name);
-    return firstCopy !== undefined && firstCopy.key !== key;
+    return firstInstance !== undefined && firstInstance.key !== key;
 }
 
 const styles = StyleSheet.create({

@@ -13,12 +13,12 @@ interface TabContentProps {
 /** Unmounts a tab in the background once another is selected, because every mounted screen slows navigation. */
 export function TabContent({ routeName, isSelected, children }: TabContentProps): ReactNode {
     const shouldMount = isSelected || PERSISTENT_ROUTE_NAMES.includes(routeName);
-    const wasMounted = useDeferredValue(shouldMount);
+    const deferredShouldMount = useDeferredValue(shouldMount);
     // A hidden tab follows a change of theme in the background too.
     const palette = usePalette();
     const deferredPalette = useDeferredValue(palette);
     return (
-        (shouldMount || wasMounted) && (
+        (shouldMount || deferredShouldMount) && (
             <PaletteContext value={isSelected ? palette : deferredPalette}>{children}</PaletteContext>
         )
     );

@@ -67,7 +67,7 @@ export function StudySessionView({ scope }: StudySessionViewProps): ReactElement
     const card = getCard(bank, cardId);
     const cardKey = `${logs.length}/${cardId}`;
     const stateName = getStateName(data.progress.cardStates.get(cardId));
-    const isFirstCard = !isObjectiveStarted(data.catalog, data.progress, card.objectiveId);
+    const isObjectiveUnstarted = !isObjectiveStarted(data.catalog, data.progress, card.objectiveId);
     const header = (
         <SessionBar
             progress={logs.length / (logs.length + remaining.new + remaining.learning + remaining.review || 1)}
@@ -100,7 +100,7 @@ export function StudySessionView({ scope }: StudySessionViewProps): ReactElement
                 isRevealed={isRevealed}
                 onReveal={session.revealAnswer}
                 onGrade={gradeCard}
-                footer={isFirstCard && <FirstCardPrimerLink objectiveId={card.objectiveId} />}
+                footer={isObjectiveUnstarted && <FirstCardPrimerLink objectiveId={card.objectiveId} />}
             >
                 <Flashcard card={card} stateName={stateName} isRevealed={isRevealed} />
             </SwipeableCard>

@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { FlatList, Keyboard, StyleSheet, type FlatListProps } from 'react-native';
 import { SPACE } from '../../constants/theme';
 
-/** The visible screen plus half of one above and below. A change of `data` redraws this whole window. */
+/** The visible screen plus half of one above and below. A change of `data` re-renders this whole window. */
 const WINDOW_SIZE_SCREENS = 2;
 
 interface PanelListProps<Item> extends FlatListProps<Item> {

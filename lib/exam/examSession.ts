@@ -22,7 +22,7 @@ export interface ExamSessionState {
 export interface ExamSession extends Observable<ExamSessionState> {
     form: ExamForm;
     seed: number;
-    /** Apart from the state, so that a tick redraws only the countdown. */
+    /** Apart from the state, so that a tick re-renders only the countdown. */
     timer: Observable<ExamTimer>;
     setResponse(response: ItemResponse): Promise<void>;
     toggleFlag(): Promise<void>;

@@ -72,7 +72,7 @@ export async function submitSitting(store: UserStore, sitting: Sitting): Promise
             await writer.appendEntries([createResultEvent(store, sitting)]);
         }
     });
-    // A write of its own, so that the result shows without waiting for it.
+    // A separate write, so that the result shows without waiting for it.
     await discardSitting(store, sitting.id);
 }
 

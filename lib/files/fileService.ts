@@ -1,7 +1,7 @@
 export interface TextFile {
     name: string;
     mimeType: string;
-    /** The text in order. Each part is written in one go, and input and rendering run between two parts. */
+    /** The text in order. Each part is written synchronously, and input and rendering run between two parts. */
     textParts: readonly string[];
 }
 

@@ -3,7 +3,7 @@ import type { CardState } from '../scheduling/scheduler';
 import type { StudyDay } from '../scheduling/studyDay';
 import type { ReviewLog } from './entries';
 
-/** The totals of one study day. Every field is a sum, so one card's share can be subtracted. */
+/** The totals of one study day. Every field is a sum, so one card's contribution can be subtracted. */
 export interface DailyActivity {
     reviews: number;
     newIntroduced: number;
@@ -51,10 +51,10 @@ export function addReviewToActivity(
     };
 }
 
-export function subtractActivity(total: DailyActivity, share: DailyActivity): DailyActivity {
+export function subtractActivity(total: DailyActivity, contribution: DailyActivity): DailyActivity {
     const difference = { ...total };
-    for (const field of Object.keys(share) as (keyof DailyActivity)[]) {
-        difference[field] -= share[field];
+    for (const field of Object.keys(contribution) as (keyof DailyActivity)[]) {
+        difference[field] -= contribution[field];
     }
     return difference;
 }

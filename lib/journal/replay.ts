@@ -76,10 +76,13 @@ export function subtractLogs(
     logs: readonly ReviewLog[],
     initialStates: Progress['cardStates'],
 ): Progress {
-    const share = foldLogs({ ...EMPTY_PROGRESS, cardStates: initialStates, undoneLogIds: progress.undoneLogIds }, logs);
+    const contribution = foldLogs(
+        { ...EMPTY_PROGRESS, cardStates: initialStates, undoneLogIds: progress.undoneLogIds },
+        logs,
+    );
     const cardStates = new Map(progress.cardStates);
     const activityByDay = new Map(progress.activityByDay);
-    for (const cardId of share.cardStates.keys()) {
+    for (const cardId of contribution.cardStates.keys()) {
         const initialState = initialStates.get(cardId);
         if (initialState) {
             cardStates.set(cardId, initialState);
@@ -87,7 +90,7 @@ export function subtractLogs(
             cardStates.delete(cardId);
         }
     }
-    for (const [day, activity] of share.activityByDay) {
+    for (const [day, activity] of contribution.activityByDay) {
         const remainder = subtractActivity(getDailyActivity(progress, day), activity);
         if (remainder.reviews === 0) {
             activityByDay.delete(day);

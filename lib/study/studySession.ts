@@ -30,7 +30,7 @@ export interface StudySession extends Observable<SessionState> {
     undoLastGrade(): Promise<void>;
     showSummary(): void;
     showNextCard(): void;
-    /** Reads the store again, and moves on if the card on screen has been suspended or locked. */
+    /** Reads the store again, and shows the next card if the card on screen has been suspended or locked. */
     refreshData(): void;
 }
 

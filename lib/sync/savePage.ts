@@ -74,7 +74,7 @@ async function saveEntries(store: UserStore, writer: StoreWriter, entries: Journ
 async function saveSettings(store: UserStore, writer: StoreWriter, page: PulledPage): Promise<void> {
     const local = store.getRecord(SETTINGS_RECORD);
     const merged = mergeSettings(local, page.settings);
-    // An equal copy is not saved, because a new settings object redraws the screens.
+    // An equal copy is not saved, because a new settings object re-renders the screens.
     if (JSON.stringify(merged) !== JSON.stringify(local)) {
         await writer.saveRecord(SETTINGS_RECORD, merged);
     }
