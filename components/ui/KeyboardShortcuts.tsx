@@ -1,5 +1,5 @@
 export interface KeyboardShortcutsProps {
-    /** Handlers by key name: `Space`, `Enter`, `ArrowLeft`, a digit, a lower-case letter, or `Mod+z` for Ctrl or Cmd. */
+    /** By key name: `Space`, `Enter`, `ArrowLeft`, a digit, a lower-case letter, or `Mod+z` for Ctrl or Cmd. */
     handlers: Record<string, (() => void) | undefined>;
 }
 

@@ -15,7 +15,7 @@ export function foldEntries(progress: Progress, entries: readonly JournalEntry[]
     return foldLogs(foldEvents(progress, entries.filter(isJournalEvent)), entries.filter(isReviewLog));
 }
 
-/** True when `entries` change a card's past in `progress`: they undo a log of it, or hold a log older than its latest. */
+/** True when `entries` change a card's past in `progress`: by an undo, or a log older than its latest. */
 export function requiresRefold(progress: Progress, entries: readonly JournalEntry[]): boolean {
     const entryIds = new Set<unknown>(entries.map((entry) => entry.id));
     return entries.some((entry) =>

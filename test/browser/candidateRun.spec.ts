@@ -134,9 +134,11 @@ test('a candidate prepares for 60 days, and both devices hold every review', asy
     await launchWithServer(phone, { path: '/', now: getNoon(0), settings: { onboarded: false } });
     for (let day = 0; day < EXAM_DAY; day++) {
         if (IS_FULL_RUN ? !BREAK_DAYS.includes(day) : SHORT_FORM_DAYS.includes(day)) {
-            await reopenApp(phone, getNoon(day));
-            await eventsByDay[day]?.();
-            gradeCount += await (IS_FULL_RUN ? followPlan(day) : runStudySession(phone, getButton(phone, 'Study')));
+            await test.step(`day ${day}`, async () => {
+                await reopenApp(phone, getNoon(day));
+                await eventsByDay[day]?.();
+                gradeCount += await (IS_FULL_RUN ? followPlan(day) : runStudySession(phone, getButton(phone, 'Study')));
+            });
         }
     }
 
