@@ -6,6 +6,7 @@ import { getObjective } from '../../lib/content/lookups';
 import { formatCount } from '../../lib/format/numbers';
 import { CardList } from '../cards/CardList';
 import { ObjectiveExercises } from '../exam/ObjectiveExercises';
+import { Deferred } from '../ui/Deferred';
 import { layout } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -25,10 +26,12 @@ export function ObjectiveDetail({ objectiveId }: ObjectiveDetailProps): ReactEle
     const listHeader = (
         <View style={layout.stack}>
             <ObjectivePanel objective={objective} />
-            <ObjectiveExercises objectiveId={objectiveId} />
-            <Text variant="tag" tone="neutral" headingLevel={2} style={styles.listHeading}>
-                {formatCount(cards.length, 'card')}
-            </Text>
+            <Deferred>
+                <ObjectiveExercises objectiveId={objectiveId} />
+                <Text variant="tag" tone="neutral" headingLevel={2} style={styles.listHeading}>
+                    {formatCount(cards.length, 'card')}
+                </Text>
+            </Deferred>
         </View>
     );
     return (

@@ -26,16 +26,18 @@ export const ObjectiveRow = memo(function ObjectiveRow({
     return (
         <Touchable onPress={() => openObjective(objective.id)} style={[layout.row, styles.row]}>
             <View style={styles.body}>
-                <View style={styles.text}>
-                    <View style={layout.wrappingRow}>
-                        <Text variant="label" style={styles.title}>{`${objective.id} ${objective.title}`}</Text>
-                        {dueCount > 0 && <Badge tone="positive" label={`${dueCount} due`} />}
-                        <MasteryValue mastery={mastery} variant="action" />
-                    </View>
-                    {missedCount > 0 && (
-                        <Text variant="caption" tone="neutral">{`${missedCount} missed last time`}</Text>
-                    )}
+                <View style={layout.wrappingRow}>
+                    <Text variant="label" style={styles.title}>{`${objective.id} ${objective.title}`}</Text>
+                    {dueCount > 0 && <Badge tone="positive" label={`${dueCount} due`} />}
+                    <MasteryValue mastery={mastery} variant="action" />
                 </View>
+                {missedCount > 0 && (
+                    <Text
+                        variant="caption"
+                        tone="neutral"
+                        style={styles.missedCount}
+                    >{`${missedCount} missed last time`}</Text>
+                )}
                 <ProgressBar ratio={mastery ?? 0} />
             </View>
             <Icon glyph={ChevronRight} />
@@ -46,6 +48,6 @@ export const ObjectiveRow = memo(function ObjectiveRow({
 const styles = StyleSheet.create({
     row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
     body: { flex: 1, gap: 6 },
-    text: { gap: 2 },
+    missedCount: { marginTop: -SPACE.xs },
     title: { flexGrow: 1, flexBasis: '50%' },
 });

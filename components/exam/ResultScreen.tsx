@@ -24,8 +24,8 @@ export function ResultScreen(): ReactElement {
             {result.timedOut && <Banner tone="caution" message="Time ran out, so your answers were submitted." />}
             <ResultSummary result={result} />
             <ReviewLinks result={result} />
-            <WeakObjectivesPanel answers={result.answers} />
             <Deferred>
+                <WeakObjectivesPanel answers={result.answers} />
                 <ScoreBreakdown answers={result.answers} />
             </Deferred>
         </Screen>

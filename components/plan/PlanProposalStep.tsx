@@ -1,10 +1,9 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useSlicedTask, type SlicedTask } from '../../hooks/useSlicedTask';
 import { proposePlan, type PlanProposal, type PlanRequest } from '../../lib/plan/planner';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
-import { Deferred } from '../ui/Deferred';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Screen } from '../ui/Screen';
@@ -21,7 +20,11 @@ interface PlanProposalStepProps {
 }
 
 /** Works out a plan and shows what it changes. Nothing is saved until it is applied. */
-export function PlanProposalStep({ request, onBack, onTryMinutes }: PlanProposalStepProps): ReactElement {
+export const PlanProposalStep = memo(function PlanProposalStep({
+    request,
+    onBack,
+    onTryMinutes,
+}: PlanProposalStepProps): ReactElement {
     const runPlanner = useCallback<SlicedTask<PlanProposal>>(
         (yieldIfNeeded, reportProgress) => proposePlan(request, yieldIfNeeded, reportProgress),
         [request],
@@ -39,10 +42,10 @@ export function PlanProposalStep({ request, onBack, onTryMinutes }: PlanProposal
     return (
         <Screen header={<PlanHeader stepNumber={2} onBack={onBack} />} footer={footer}>
             {proposal ? (
-                <Deferred>
+                <>
                     <ProposalSummary data={request.data} proposal={proposal} onTryMinutes={onTryMinutes} />
                     <ProposalCharts proposal={proposal} />
-                </Deferred>
+                </>
             ) : (
                 <StatusMessage
                     icon={CalendarClock}
@@ -54,4 +57,4 @@ export function PlanProposalStep({ request, onBack, onTryMinutes }: PlanProposal
             )}
         </Screen>
     );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useStudyData } from '../../hooks/useStudyData';
 import { countPlanDays } from '../../lib/plan/examWindow';
@@ -17,22 +17,22 @@ export function PlanScreen(): ReactElement {
     // A snapshot, so that a sync does not replace the proposal while the user reads it.
     const [request, setRequest] = useState<PlanRequest | null>(null);
     const isRequestCurrent = request !== null && request.dayCount === dayCount && request.data.isPro === data.isPro;
-    const showInputStep = (): void => setRequest(null);
+    const showInputStep = useCallback(() => setRequest(null), []);
     useHardwareBack(isRequestCurrent ? showInputStep : undefined);
 
-    function requestPlan(minutes: number): void {
+    const replanWithMinutes = useCallback((minutes: number) => {
         setMinutesPerDay(minutes);
-        setRequest(dayCount === null ? null : { data, dayCount, minutesPerDay: minutes });
-    }
+        setRequest((current) => current && { ...current, minutesPerDay: minutes });
+    }, []);
 
     return isRequestCurrent ? (
-        <PlanProposalStep request={request} onBack={showInputStep} onTryMinutes={requestPlan} />
+        <PlanProposalStep request={request} onBack={showInputStep} onTryMinutes={replanWithMinutes} />
     ) : (
         <PlanInputStep
             data={data}
             minutesPerDay={minutesPerDay}
             onChangeMinutes={setMinutesPerDay}
-            onSubmit={() => requestPlan(minutesPerDay)}
+            onSubmit={() => setRequest(dayCount === null ? null : { data, dayCount, minutesPerDay })}
         />
     );
 }

@@ -20,7 +20,7 @@ export function BottomBar({ selectedRouteName, bottomInset, onNavigate }: Bottom
     const paddingBottom = Math.max(bottomInset, SPACE.md);
     const colors = { backgroundColor: palette.surface, borderColor: palette.hairline, boxShadow: palette.shadow };
     return (
-        <View role="navigation" style={[layout.readingColumn, { paddingBottom }]}>
+        <View role="navigation" style={[layout.readingColumn, { paddingBottom, backgroundColor: palette.page }]}>
             <View role="tablist" style={[styles.bar, colors]}>
                 {TAB_LINKS.map((link) => (
                     <TabButton

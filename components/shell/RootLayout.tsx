@@ -1,22 +1,17 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
-import { usePalette } from '../../contexts/PaletteContext';
+import { Stack } from 'expo-router';
+import { type ReactElement } from 'react';
 import { useSetting } from '../../hooks/useRecord';
 import { SyncProvider } from '../sync/SyncProvider';
 import { BackgroundTasks } from './BackgroundTasks';
+import { NavigationThemeProvider } from './NavigationThemeProvider';
 
 /** The iOS back swipe would collide with swiping a card, and would end a session by accident. */
 const SESSION_OPTIONS = { gestureEnabled: false };
 
 export function RootLayout(): ReactElement {
-    const palette = usePalette();
     const isOnboarded = useSetting('onboarded');
-    const navigationTheme = useMemo(() => {
-        const base = palette.scheme === 'dark' ? DarkTheme : DefaultTheme;
-        return { ...base, colors: { ...base.colors, background: palette.page } };
-    }, [palette]);
     return (
-        <ThemeProvider value={navigationTheme}>
+        <NavigationThemeProvider>
             <SyncProvider>
                 <Stack screenOptions={{ headerShown: false }}>
                     <Stack.Protected guard={isOnboarded}>
@@ -35,6 +30,6 @@ export function RootLayout(): ReactElement {
                 </Stack>
                 <BackgroundTasks />
             </SyncProvider>
-        </ThemeProvider>
+        </NavigationThemeProvider>
     );
 }

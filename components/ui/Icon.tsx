@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ICON_SIZE, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
 
@@ -20,9 +20,9 @@ export const Icon = memo(function Icon({
     color,
 }: IconProps): ReactElement {
     const palette = usePalette();
-    return (
-        <View aria-hidden>
-            <Glyph size={ICON_SIZE[size]} color={color ?? palette.foreground[tone]} />
-        </View>
-    );
+    return <Glyph aria-hidden size={ICON_SIZE[size]} color={color ?? palette.foreground[tone]} style={styles.icon} />;
+});
+
+const styles = StyleSheet.create({
+    icon: { flexShrink: 0, pointerEvents: 'none' },
 });
