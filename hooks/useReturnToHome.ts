@@ -1,4 +1,5 @@
 import { router, useNavigation } from 'expo-router';
+import { HOME_ROUTE_NAME } from '../constants/routes';
 
 /** For a screen of the root stack. The returned function closes every pushed screen and selects the Home tab. */
 export function useReturnToHome(): () => void {
@@ -8,7 +9,7 @@ export function useReturnToHome(): () => void {
         const mainStack = navigation.getState()?.routes[0].state;
         const tabs = mainStack?.routes[0].state;
         const areTabsOnTop = mainStack?.routes.length === 1;
-        const isHomeSelected = tabs?.routes[tabs.index ?? 0].name === 'index';
+        const isHomeSelected = tabs?.routes[tabs.index ?? 0].name === HOME_ROUTE_NAME;
         if (router.canDismiss()) {
             router.dismissAll();
         }

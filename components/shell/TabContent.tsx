@@ -1,8 +1,9 @@
 import { useDeferredValue, type ReactNode } from 'react';
+import { HOME_ROUTE_NAME } from '../../constants/routes';
 import { PaletteContext, usePalette } from '../../contexts/PaletteContext';
 
 /** Home is the most visited tab, and Search holds a query. */
-const PERSISTENT_ROUTE_NAMES = ['index', 'search'];
+const PERSISTENT_ROUTE_NAMES = [HOME_ROUTE_NAME, 'search'];
 
 interface TabContentProps {
     routeName: string;

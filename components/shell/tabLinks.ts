@@ -4,6 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import { HOME_ROUTE_NAME } from '../../constants/routes';
 
 export interface TabLink {
     path: string;
@@ -13,7 +14,7 @@ export interface TabLink {
 }
 
 export const TAB_LINKS: readonly TabLink[] = [
-    { path: '/', routeName: 'index', label: 'Home', icon: House },
+    { path: '/', routeName: HOME_ROUTE_NAME, label: 'Home', icon: House },
     { path: '/domains', routeName: 'domains', label: 'Domains', icon: Layers },
     { path: '/search', routeName: 'search', label: 'Search', icon: Search },
     { path: '/progress', routeName: 'progress', label: 'Progress', icon: ChartColumn },
