@@ -1,5 +1,6 @@
 import type { JournalEntry } from '../journal/entries';
 import { SETTINGS_RECORD } from '../settings/settings';
+import { waitForAll } from '../util/async';
 import { createRange } from '../util/collections';
 import { readEntriesWithStatus } from './outbox';
 import { countJsonBytes, MAX_BATCH_BYTES, MAX_ENTRIES_PER_CALL } from './protocol/limits';
@@ -72,8 +73,7 @@ async function pushOutbox(run: SyncRun, outbox: JournalEntry[], reportProgress: 
     await pushNextBatch();
     const workers = createRange(CONCURRENT_PUSH_COUNT).map(pushRemainingBatches);
     // A failure is thrown only when every worker has ended, so that no push outlives its sync.
-    await Promise.allSettled(workers);
-    await Promise.all(workers);
+    await waitForAll(workers);
 }
 
 /** Takes the longest prefix of `candidates` that fits in one request, and at least one entry. */

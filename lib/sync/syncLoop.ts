@@ -1,3 +1,4 @@
+import { waitForAll } from '../util/async';
 import { mapSlices } from '../util/slices';
 import { readEntriesWithStatus } from './outbox';
 import { combineChecksums, computeChecksum } from './protocol/checksum';
@@ -58,10 +59,8 @@ async function pullPagesAfter(
 
     let page = await fetchPage(run, savedPage.nextSince);
     while (page.hasMore) {
-        const steps = [saveAndReport(page), fetchPage(run, page.nextSince)] as const;
         // A failure is thrown only when both steps have ended, so that no save outlives its sync.
-        await Promise.allSettled(steps);
-        const [, nextPage] = await Promise.all(steps);
+        const [, nextPage] = await waitForAll([saveAndReport(page), fetchPage(run, page.nextSince)]);
         page = nextPage;
     }
     await saveAndReport(page);

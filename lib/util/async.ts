@@ -14,3 +14,11 @@ export function createTaskQueue(): EnqueueTask {
 export function yieldToEventLoop(delayMs = 0): Promise<void> {
     return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
+
+/** Like `Promise.all`, but rejects only after every one of `promises` has settled. */
+export async function waitForAll<Promises extends readonly unknown[] | []>(
+    promises: Promises,
+): Promise<{ -readonly [Index in keyof Promises]: Awaited<Promises[Index]> }> {
+    await Promise.allSettled(promises);
+    return Promise.all(promises);
+}
