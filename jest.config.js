@@ -1,7 +1,6 @@
 /** Jest runs only test/native, once under each phone preset. Vitest runs the other unit tests. */
 function createProject(platform) {
     const babelOptions = {
-        presets: ['babel-preset-expo'],
         plugins: ['@babel/plugin-transform-dynamic-import'],
         caller: { name: 'metro', bundler: 'jest', platform },
     };
