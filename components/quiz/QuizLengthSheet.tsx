@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStudyData } from '../../hooks/useStudyData';
 import { formatCount } from '../../lib/format/numbers';
+import { getActiveCards } from '../../lib/study/activeCards';
 import { getDueCards } from '../../lib/study/queue';
 import { QUIZ_LENGTHS, type QuizLength } from '../../lib/study/quizSelection';
-import { getActiveCards, type StudyScope } from '../../lib/study/studyData';
+import { type StudyScope } from '../../lib/study/studyData';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { LinkRow } from '../ui/LinkRow';
 import { RowGroup } from '../ui/RowGroup';

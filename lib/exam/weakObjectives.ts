@@ -1,7 +1,8 @@
 import type { CardSummary, Objective } from '../content/types';
 import { isObjectiveUnlocked } from '../purchase/locks';
 import { getRetrievabilityAt } from '../scheduling/scheduler';
-import { getActiveCards, type StudyData } from '../study/studyData';
+import { getActiveCards } from '../study/activeCards';
+import { type StudyData } from '../study/studyData';
 import type { ExamAnswer } from './answers';
 import { computeObjectiveScores, type ObjectiveScore, type Score } from './scoreBreakdown';
 
@@ -26,7 +27,7 @@ export function selectWeakCardIds(data: StudyData, objectives: readonly Objectiv
     const getRecall = (card: CardSummary): number =>
         getRetrievabilityAt(data.progress.cardStates.get(card.id), data.time.now);
     return objectives.flatMap((objective) =>
-        getActiveCards(data, { objectiveId: objective.id })
+        [...getActiveCards(data, { objectiveId: objective.id })]
             .sort((left, right) => getRecall(left) - getRecall(right) || Number(right.core) - Number(left.core))
             .slice(0, cardsPerObjective)
             .map((card) => card.id),

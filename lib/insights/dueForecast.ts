@@ -1,7 +1,7 @@
 import { getDisplayedDue } from '../scheduling/displayedDue';
 import type { CardState } from '../scheduling/scheduler';
 import { getStudyDay, type StudyDay, type StudyTime } from '../scheduling/studyDay';
-import { getSeenCards } from '../study/queue';
+import { getSeenCards } from '../study/activeCards';
 import type { StudyData } from '../study/studyData';
 import { createRange, groupBy } from '../util/collections';
 import type { DailyCount } from './recentActivity';

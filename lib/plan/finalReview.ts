@@ -3,7 +3,8 @@ import { estimateQueueDurationMs, estimateReviewDurations } from '../insights/re
 import { getRetrievabilityAt, type CardState } from '../scheduling/scheduler';
 import type { StudyDay } from '../scheduling/studyDay';
 import { DESIRED_RETENTION_RANGE } from '../settings/settings';
-import { buildQueue, countQueue, getSeenCards } from '../study/queue';
+import { getSeenCards } from '../study/activeCards';
+import { countTodaysQueue } from '../study/queue';
 import type { StudyData } from '../study/studyData';
 import { sumBy } from '../util/math';
 import { MINUTE_MS } from '../util/time';
@@ -44,7 +45,7 @@ export function findFinalReviewOffer(data: StudyData): FinalReviewOffer | null {
     if (daysUntilExam === null || daysUntilExam < 0 || daysUntilExam > FINAL_REVIEW_DAY_COUNT) {
         return null;
     }
-    const queueCounts = countQueue(data, buildQueue(data));
+    const queueCounts = countTodaysQueue(data);
     if (queueCounts.learning + queueCounts.review > 0) {
         return null;
     }

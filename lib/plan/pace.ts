@@ -1,6 +1,7 @@
 import { getDailyActivity } from '../journal/progress';
 import { NEW_PER_DAY_RANGE } from '../settings/settings';
-import { getNewCardAllowance, getUnseenCards } from '../study/queue';
+import { getUnseenCards } from '../study/activeCards';
+import { getNewCardAllowance } from '../study/queue';
 import type { StudyData } from '../study/studyData';
 
 /** How far the new-card limit gets through a set of unseen cards before the exam. */

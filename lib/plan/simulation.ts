@@ -1,7 +1,8 @@
 import { estimateFirstPassRate, estimateReviewDurations, type ReviewDurations } from '../insights/reviewDurations';
 import { AGAIN, GOOD } from '../scheduling/grade';
 import { getRetrievabilityAt, scheduleReview, type CardState } from '../scheduling/scheduler';
-import { getNewCardAllowance, getSeenCards, getUnseenCards } from '../study/queue';
+import { getSeenCards, getUnseenCards } from '../study/activeCards';
+import { getNewCardAllowance } from '../study/queue';
 import type { StudyData } from '../study/studyData';
 import { hashString } from '../util/hash';
 import { createSeededRandom, type RandomSource } from '../util/random';

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
-import { getSeenCards } from '../study/queue';
+import { getSeenCards } from '../study/activeCards';
 import type { StudyData } from '../study/studyData';
 import { createRange } from '../util/collections';
 

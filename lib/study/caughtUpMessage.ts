@@ -1,6 +1,7 @@
 import { formatTimeUntil } from '../format/durations';
 import { formatCount } from '../format/numbers';
-import { findNextDue, getUnseenCards } from './queue';
+import { getUnseenCards } from './activeCards';
+import { findNextDue } from './queue';
 import type { StudyData, StudyScope } from './studyData';
 
 /** Says what comes next once the queue is empty. */

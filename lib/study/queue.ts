@@ -1,10 +1,9 @@
 import type { CardSummary } from '../content/types';
 import { getDailyActivity } from '../journal/progress';
 import { getDisplayedDue } from '../scheduling/displayedDue';
-import type { CardState } from '../scheduling/scheduler';
 import { MINUTE_MS } from '../util/time';
-import { getNewCardOrder } from './newCardOrder';
-import { getActiveCards, type StudyData, type StudyScope } from './studyData';
+import { getActiveCards, getSeenCards, getUnseenCards } from './activeCards';
+import { type StudyData, type StudyScope } from './studyData';
 
 /** Relearning cards count as learning. */
 export interface QueueCounts {
@@ -18,11 +17,6 @@ export interface NextDue {
     cardCount: number;
 }
 
-interface SeenCard {
-    card: CardSummary;
-    cardState: CardState;
-}
-
 /** Due learning cards, then due review cards, then today's new cards. */
 export function buildQueue(data: StudyData, scope?: StudyScope): CardSummary[] {
     return [...getDueCards(data, scope), ...getUnseenCards(data, scope).slice(0, getNewCardAllowance(data))];
@@ -30,38 +24,25 @@ export function buildQueue(data: StudyData, scope?: StudyScope): CardSummary[] {
 
 /** Learning cards before review cards, each most overdue first. */
 export function getDueCards(data: StudyData, scope?: StudyScope): CardSummary[] {
-    const getRank = ({ cardState }: SeenCard): number => (cardState.state === 'review' ? 1 : 0);
-    return getSeenCards(data, scope)
-        .filter(({ cardState }) => cardState.due <= data.time.now)
-        .sort((left, right) => getRank(left) - getRank(right) || left.cardState.due - right.cardState.due)
-        .map(({ card }) => card);
-}
-
-/** Active cards that have been reviewed, with their states. */
-export function getSeenCards(data: StudyData, scope?: StudyScope): SeenCard[] {
-    return getActiveCards(data, scope)
-        .map((card) => ({ card, cardState: data.progress.cardStates.get(card.id) }))
-        .filter((entry): entry is SeenCard => entry.cardState !== undefined);
-}
-
-/** Active cards that have never been reviewed, in the order they are introduced. */
-export function getUnseenCards(data: StudyData, scope?: StudyScope): CardSummary[] {
-    const unseenCards = new Set(getActiveCards(data, scope).filter((card) => !data.progress.cardStates.has(card.id)));
-    return getNewCardOrder(data.catalog).filter((card) => unseenCards.has(card));
+    const learningCards: CardSummary[] = [];
+    const reviewCards: CardSummary[] = [];
+    for (const { card, cardState } of getSeenCards(data, scope)) {
+        if (cardState.due > data.time.now) {
+            break;
+        }
+        (cardState.state === 'review' ? reviewCards : learningCards).push(card);
+    }
+    return [...learningCards, ...reviewCards];
 }
 
 export function getNewCardAllowance({ progress, settings, time }: StudyData): number {
     return Math.max(0, settings.newPerDay - getDailyActivity(progress, time.today).newIntroduced);
 }
 
-/** The counts of `buildQueue(data)`, without the cost of ordering it. */
+/** The counts of `buildQueue(data)`, without the cost of ordering the new cards. */
 export function countTodaysQueue(data: StudyData): QueueCounts {
-    const { cardStates } = data.progress;
-    const unseenOrDueCards = getActiveCards(data).filter(
-        (card) => (cardStates.get(card.id)?.due ?? 0) <= data.time.now,
-    );
-    const counts = countQueue(data, unseenOrDueCards);
-    return { ...counts, new: Math.min(counts.new, getNewCardAllowance(data)) };
+    const unseenCount = getActiveCards(data).length - getSeenCards(data).length;
+    return { ...countQueue(data, getDueCards(data)), new: Math.min(unseenCount, getNewCardAllowance(data)) };
 }
 
 export function countQueue(data: StudyData, queue: readonly CardSummary[]): QueueCounts {

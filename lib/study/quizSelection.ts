@@ -2,7 +2,8 @@ import type { CardSummary, Objective } from '../content/types';
 import { isObjectiveStarted, rankWeakestObjectives } from '../insights/mastery';
 import { getRetrievabilityAt } from '../scheduling/scheduler';
 import { groupBy } from '../util/collections';
-import { getDueCards, getSeenCards, getUnseenCards } from './queue';
+import { getSeenCards, getUnseenCards } from './activeCards';
+import { getDueCards } from './queue';
 import type { StudyData, StudyScope } from './studyData';
 
 export const QUIZ_LENGTHS = [10, 25, 50] as const;
@@ -17,11 +18,15 @@ export function parseQuizLength(value: string | undefined): QuizLength {
     return QUIZ_LENGTHS.find((length) => String(length) === value) ?? QUIZ_LENGTHS[0];
 }
 
-/**
- * Every active card of `scope`, in the order that a quiz takes them: due cards, then the weakest objectives.
- * Cards already reviewed today come last, so that a second quiz does not repeat the first.
- */
-export function orderQuizCards(data: StudyData, scope: StudyScope): CardSummary[] {
+/** The first `maxCount` active cards of `scope`, in a quiz's order: due cards, then the weakest objectives. */
+export function orderQuizCards(data: StudyData, scope: StudyScope, maxCount = Infinity): CardSummary[] {
+    const dueCards = getDueCards(data, scope);
+    const otherCards = dueCards.length < maxCount ? orderByWeakness(data, scope) : [];
+    return [...dueCards, ...otherCards].slice(0, maxCount);
+}
+
+/** The cards that are not due. Those reviewed today come last, so that a second quiz does not repeat the first. */
+function orderByWeakness(data: StudyData, scope: StudyScope): CardSummary[] {
     const { catalog, progress, time } = data;
     const candidates = [...getUpcomingCards(data, scope), ...getUnseenCards(data, scope)];
     const isReviewedToday = (card: CardSummary): boolean =>
@@ -31,7 +36,6 @@ export function orderQuizCards(data: StudyData, scope: StudyScope): CardSummary[
     const startedObjectives = objectives.filter(({ id }) => isObjectiveStarted(catalog, progress, id));
     const unstartedObjectives = objectives.filter((objective) => !startedObjectives.includes(objective));
     return [
-        ...getDueCards(data, scope),
         ...orderRoundRobin(preferredCards, startedObjectives),
         ...orderRoundRobin(preferredCards, unstartedObjectives),
         ...orderRoundRobin(candidates.filter(isReviewedToday), startedObjectives),
@@ -51,9 +55,12 @@ function getUpcomingCards(data: StudyData, scope: StudyScope): CardSummary[] {
 /** Takes CARDS_PER_ROUND of `cards` from each of `objectives` in turn, until they have none left. */
 function orderRoundRobin(cards: readonly CardSummary[], objectives: readonly Objective[]): CardSummary[] {
     const cardsByObjective = groupBy(cards, (card) => card.objectiveId);
-    return objectives
-        .map((objective) => cardsByObjective.get(objective.id) ?? [])
-        .flatMap((group) => group.map((card, index) => ({ card, round: Math.floor(index / CARDS_PER_ROUND) })))
-        .sort((left, right) => left.round - right.round)
-        .map(({ card }) => card);
+    const groups = objectives.map((objective) => cardsByObjective.get(objective.id) ?? []);
+    const orderedCards: CardSummary[] = [];
+    for (let offset = 0; groups.some((group) => offset < group.length); offset += CARDS_PER_ROUND) {
+        for (const group of groups) {
+            orderedCards.push(...group.slice(offset, offset + CARDS_PER_ROUND));
+        }
+    }
+    return orderedCards;
 }

@@ -18,7 +18,7 @@ const bank = {
 };
 
 function startQuiz(store, { scope = {}, length = 3 } = {}) {
-    const quiz = createQuizSession({ store, bank, scope, length, random: createSeededRandom(1) });
+    const quiz = createQuizSession({ store, catalog, bank, scope, length, random: createSeededRandom(1) });
     store.subscribe(quiz.replaceInactiveCards);
     return quiz;
 }

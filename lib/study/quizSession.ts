@@ -1,5 +1,5 @@
 import { getCard } from '../content/lookups';
-import type { Bank, Card } from '../content/types';
+import type { Bank, Card, Catalog } from '../content/types';
 import { recordReview } from '../journal/actions';
 import type { ReviewLog } from '../journal/entries';
 import type { UserStore } from '../journal/userStore';
@@ -7,8 +7,9 @@ import { AGAIN, GOOD } from '../scheduling/grade';
 import { createRange } from '../util/collections';
 import { createObservable, type Observable } from '../util/observable';
 import { shuffleItems, type RandomSource } from '../util/random';
+import { isCardActive } from './activeCards';
 import { orderQuizCards } from './quizSelection';
-import { getActiveCards, readStudyData, type StudyScope } from './studyData';
+import { readStudyData, type StudyScope } from './studyData';
 
 export interface QuizQuestion {
     card: Card;
@@ -47,14 +48,15 @@ export interface QuizSession extends Observable<QuizState> {
 
 interface QuizOptions {
     store: UserStore;
+    catalog: Catalog;
     bank: Bank;
     scope: StudyScope;
     length: number;
     random: RandomSource;
 }
 
-export function createQuizSession({ store, bank, scope, length, random }: QuizOptions): QuizSession {
-    const initialCardIds = getCandidateIds().slice(0, length);
+export function createQuizSession({ store, catalog, bank, scope, length, random }: QuizOptions): QuizSession {
+    const initialCardIds = getCandidateIds(length);
     const session = createObservable<QuizState>({
         question: createFirstQuestion(initialCardIds),
         answers: [],
@@ -63,12 +65,13 @@ export function createQuizSession({ store, bank, scope, length, random }: QuizOp
     });
     let isSaving = false;
 
-    function getCandidateIds(): string[] {
-        return orderQuizCards(readStudyData(store, bank), scope).map((card) => card.id);
+    function getCandidateIds(maxCount?: number): string[] {
+        return orderQuizCards(readStudyData(store, catalog), scope, maxCount).map((card) => card.id);
     }
 
     function areCardsActive(cardIds: readonly string[]): boolean {
-        return getActiveCards(readStudyData(store, bank), { cardIds }).length === cardIds.length;
+        const data = readStudyData(store, catalog);
+        return cardIds.every((cardId) => isCardActive(data, cardId));
     }
 
     function createFirstQuestion(cardIds: readonly string[]): QuizQuestion | null {

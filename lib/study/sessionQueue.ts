@@ -1,7 +1,8 @@
 import type { CardSummary } from '../content/types';
 import type { ReviewLog } from '../journal/entries';
+import { getActiveCards } from './activeCards';
 import { buildQueue, getDueCards } from './queue';
-import { getActiveCards, type StudyData, type StudyScope } from './studyData';
+import { type StudyData, type StudyScope } from './studyData';
 
 /**
  * What a session has left to show, given its `logs` so far. Chosen cards are each shown once, in the given
@@ -13,7 +14,7 @@ export function buildSessionQueue(data: StudyData, scope: StudyScope, logs: read
     }
     const gradedIds = logs.map((log) => log.cardId);
     const remainingIds = scope.cardIds.filter((cardId) => !gradedIds.includes(cardId));
-    const remainingCards = getActiveCards(data, { cardIds: remainingIds }).sort(
+    const remainingCards = [...getActiveCards(data, { cardIds: remainingIds })].sort(
         (left, right) => remainingIds.indexOf(left.id) - remainingIds.indexOf(right.id),
     );
     return [...getDueCards(data, { cardIds: gradedIds }), ...remainingCards];

@@ -1,8 +1,7 @@
-import type { CardSummary, Catalog } from '../content/types';
-import { isCardSuspended, type Progress } from '../journal/progress';
+import type { Catalog } from '../content/types';
+import { type Progress } from '../journal/progress';
 import type { UserStore } from '../journal/userStore';
 import { ENTITLEMENT_RECORD } from '../purchase/entitlement';
-import { getUnlockedCards } from '../purchase/locks';
 import { getStudyTime, type StudyTime } from '../scheduling/studyDay';
 import { SETTINGS_RECORD, type Settings } from '../settings/settings';
 
@@ -29,15 +28,4 @@ export function readStudyData(store: UserStore, catalog: Catalog): StudyData {
         isPro: store.getRecord(ENTITLEMENT_RECORD)?.pro ?? false,
         time: getStudyTime(store.clock),
     };
-}
-
-/** The cards of `scope` that are unlocked and not suspended, in syllabus order. Every queue starts from these. */
-export function getActiveCards(data: StudyData, scope: StudyScope = {}): CardSummary[] {
-    const selectedIds = scope.cardIds && new Set(scope.cardIds);
-    return getUnlockedCards(data.catalog, data.isPro).filter(
-        (card) =>
-            (scope.objectiveId === undefined || card.objectiveId === scope.objectiveId) &&
-            (selectedIds === undefined || selectedIds.has(card.id)) &&
-            !isCardSuspended(data.progress, card.id),
-    );
 }

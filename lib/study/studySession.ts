@@ -4,9 +4,10 @@ import type { ReviewLog } from '../journal/entries';
 import type { UserStore } from '../journal/userStore';
 import type { Grade } from '../scheduling/grade';
 import { createObservable, type Observable } from '../util/observable';
+import { isCardActive } from './activeCards';
 import { countQueue, type QueueCounts } from './queue';
 import { buildSessionQueue } from './sessionQueue';
-import { getActiveCards, readStudyData, type StudyData, type StudyScope } from './studyData';
+import { readStudyData, type StudyData, type StudyScope } from './studyData';
 
 export interface SessionState {
     /** The store's data, which changes together with the card so that a grade is drawn once. */
@@ -64,7 +65,7 @@ export function createStudySession(store: UserStore, catalog: Catalog, scope: St
         }
         const { cardId } = session.getState();
         const data = readStudyData(store, catalog);
-        if (cardId !== null && getActiveCards(data, { cardIds: [cardId] }).length === 0) {
+        if (cardId !== null && !isCardActive(data, cardId)) {
             showNextCard();
         } else {
             session.updateState({ data });
