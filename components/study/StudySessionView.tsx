@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { useBank, useResource } from '../../hooks/useContent';
+import { useBank } from '../../hooks/useContent';
 import { useStudySession } from '../../hooks/useStudySession';
 import { getCard } from '../../lib/content/lookups';
 import { isObjectiveStarted } from '../../lib/insights/mastery';
@@ -20,8 +20,8 @@ import { FirstCardPrimerLink } from './FirstCardPrimerLink';
 import { Flashcard } from './Flashcard';
 import { GradeBar, RevealButton } from './GradeBar';
 import { RemainingCounts } from './RemainingCounts';
+import { StudyCard } from './StudyCard';
 import { StudySummary } from './StudySummary';
-import { swipeableCardResource } from './swipeableCardResource';
 
 interface StudySessionViewProps {
     scope: StudyScope;
@@ -29,7 +29,6 @@ interface StudySessionViewProps {
 
 export function StudySessionView({ scope }: StudySessionViewProps): ReactElement {
     const bank = useBank();
-    const { SwipeableCard } = useResource(swipeableCardResource);
     const [{ data, cardId, isRevealed, remaining, logs, failedWrite }, session] = useStudySession(scope);
 
     function gradeCard(grade: Grade): void {
@@ -95,7 +94,7 @@ export function StudySessionView({ scope }: StudySessionViewProps): ReactElement
     );
     return (
         <Screen scrolls={false} header={header} footer={footer}>
-            <SwipeableCard
+            <StudyCard
                 resetKey={cardKey}
                 isRevealed={isRevealed}
                 onReveal={session.revealAnswer}
@@ -103,7 +102,7 @@ export function StudySessionView({ scope }: StudySessionViewProps): ReactElement
                 footer={isObjectiveUnstarted && <FirstCardPrimerLink objectiveId={card.objectiveId} />}
             >
                 <Flashcard card={card} stateName={stateName} isRevealed={isRevealed} />
-            </SwipeableCard>
+            </StudyCard>
             {shortcuts}
         </Screen>
     );

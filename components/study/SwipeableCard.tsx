@@ -1,27 +1,16 @@
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SWIPE_DISTANCE, TRANSITION_MS } from '../../constants/motion';
-import { CORNER, SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
-import { AGAIN, GOOD, type Grade } from '../../lib/scheduling/grade';
+import { AGAIN, GOOD } from '../../lib/scheduling/grade';
 import { layout } from '../ui/layout';
+import { cardSurfaceStyles, type CardSurfaceProps } from './cardSurface';
 
 /** How far a finger moves before a tap becomes a drag. */
 const DRAG_SLOP = 12;
-
-interface SwipeableCardProps {
-    /** A new value starts the card at its top. That costs less than remounting the gestures for each card. */
-    resetKey: string;
-    isRevealed: boolean;
-    onReveal(): void;
-    onGrade(grade: Grade): void;
-    /** Scrolls with the card, but lies outside its gestures. */
-    footer: ReactNode;
-    children: ReactNode;
-}
 
 /** The card's surface. A tap or a swipe up reveals; then a swipe left grades Again and a swipe right Good. */
 export function SwipeableCard({
@@ -31,7 +20,7 @@ export function SwipeableCard({
     onGrade,
     footer,
     children,
-}: SwipeableCardProps): ReactElement {
+}: CardSurfaceProps): ReactElement {
     const { surface, hairline, foreground } = usePalette();
     const [viewportHeight, setViewportHeight] = useState(0);
     const [contentHeight, setContentHeight] = useState(0);
@@ -79,7 +68,7 @@ export function SwipeableCard({
 
     return (
         <GestureHandlerRootView style={layout.fill}>
-            <Animated.View style={[styles.card, { backgroundColor: surface }, dragStyle]}>
+            <Animated.View style={[cardSurfaceStyles.card, { backgroundColor: surface }, dragStyle]}>
                 <ScrollView
                     ref={scrollRef}
                     scrollEventThrottle={16}
@@ -94,7 +83,7 @@ export function SwipeableCard({
                         gesture={Gesture.Race(swipeSideways, swipeUp, tap)}
                         touchAction={canSwipeUp ? 'none' : 'pan-y'}
                     >
-                        <View collapsable={false} style={styles.content}>
+                        <View collapsable={false} style={cardSurfaceStyles.content}>
                             {children}
                         </View>
                     </GestureDetector>
@@ -104,8 +93,3 @@ export function SwipeableCard({
         </GestureHandlerRootView>
     );
 }
-
-const styles = StyleSheet.create({
-    card: { flex: 1, borderWidth: 1, borderRadius: CORNER.panel, overflow: 'hidden' },
-    content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg },
-});
