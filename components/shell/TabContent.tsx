@@ -1,6 +1,8 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { HOME_ROUTE_NAME } from '../../constants/routes';
 import { PaletteContext, usePalette } from '../../contexts/PaletteContext';
+import { layout } from '../ui/layout';
 
 /** Home is the most visited tab, and Search holds a query. */
 const PERSISTENT_ROUTE_NAMES = [HOME_ROUTE_NAME, 'search'];
@@ -13,14 +15,24 @@ interface TabContentProps {
 
 /** Unmounts a tab in the background once another is selected, because every mounted screen slows navigation. */
 export function TabContent({ routeName, isSelected, children }: TabContentProps): ReactNode {
-    const shouldMount = isSelected || PERSISTENT_ROUTE_NAMES.includes(routeName);
+    const [wasSelected, setWasSelected] = useState(isSelected);
+    if (isSelected && !wasSelected) {
+        setWasSelected(true);
+    }
+    const shouldMount = isSelected || (wasSelected && PERSISTENT_ROUTE_NAMES.includes(routeName));
     const deferredShouldMount = useDeferredValue(shouldMount);
     // A hidden tab follows a change of theme in the background too.
     const palette = usePalette();
     const deferredPalette = useDeferredValue(palette);
     return (
         (shouldMount || deferredShouldMount) && (
-            <PaletteContext value={isSelected ? palette : deferredPalette}>{children}</PaletteContext>
+            <View aria-hidden={!isSelected} style={[layout.fill, !isSelected && styles.hidden]}>
+                <PaletteContext value={isSelected ? palette : deferredPalette}>{children}</PaletteContext>
+            </View>
         )
     );
 }
+
+const styles = StyleSheet.create({
+    hidden: { display: 'none' },
+});

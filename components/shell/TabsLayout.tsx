@@ -1,48 +1,43 @@
-import { Tabs } from 'expo-router/js-tabs';
-import { useMemo, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { TabRouter, withLayoutContext } from 'expo-router';
+import { useNavigationBuilder } from 'expo-router/react-navigation';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { BottomBar } from './BottomBar';
 import { TabContent } from './TabContent';
 
-// On by default on phones. In a browser it takes hidden tabs out of the layout and the keyboard order.
-if (Platform.OS === 'web') {
-    enableScreens();
+interface TabNavigatorProps {
+    id?: string;
+    /** The screen definitions, which the router makes from the route files. */
+    children: ReactNode;
 }
 
-/** The five tabs. On a phone the bottom bar takes the bottom safe area. */
-export function TabsLayout(): ReactElement {
+/** The five tabs. The router's `Tabs` would also render headers and run animations that this app does not show. */
+function TabNavigator({ id, children }: TabNavigatorProps): ReactElement {
+    const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, { id, children });
+    const selectedRouteName = state.routes[state.index].name;
     const isTablet = useIsTablet();
     const insets = useSafeAreaInsets();
+    // On a phone the bottom bar takes the bottom safe area.
     const screenInsets = useMemo(() => (isTablet ? insets : { ...insets, bottom: 0 }), [insets, isTablet]);
     return (
-        <SafeAreaInsetsContext value={screenInsets}>
-            <Tabs
-                screenOptions={{ headerShown: false }}
-                tabBar={({ state, navigation }) =>
-                    !isTablet && (
-                        <BottomBar
-                            selectedRouteName={getSelectedRouteName(state)}
-                            bottomInset={insets.bottom}
-                            onNavigate={navigation.navigate}
-                        />
-                    )
-                }
-                screenLayout={({ route, navigation, children }) => (
-                    <TabContent
-                        routeName={route.name}
-                        isSelected={route.name === getSelectedRouteName(navigation.getState())}
-                    >
-                        {children}
+        <NavigationContent>
+            <SafeAreaInsetsContext value={screenInsets}>
+                {state.routes.map(({ key, name }) => (
+                    <TabContent key={key} routeName={name} isSelected={name === selectedRouteName}>
+                        {descriptors[key].render()}
                     </TabContent>
-                )}
-            />
-        </SafeAreaInsetsContext>
+                ))}
+            </SafeAreaInsetsContext>
+            {!isTablet && (
+                <BottomBar
+                    selectedRouteName={selectedRouteName}
+                    bottomInset={insets.bottom}
+                    onNavigate={navigation.navigate}
+                />
+            )}
+        </NavigationContent>
     );
 }
 
-function getSelectedRouteName({ routes, index }: { routes: readonly { name: string }[]; index: number }): string {
-    return routes[index].name;
-}
+export const TabsLayout = withLayoutContext(TabNavigator);
