@@ -7,18 +7,18 @@ export function foldEvents(progress: Progress, events: readonly JournalEvent[]):
     if (events.length === 0) {
         return progress;
     }
-    const suspensions = new Map(progress.suspensions);
-    const stars = new Map(progress.stars);
+    const suspendEvents: JournalEvent[] = [];
+    const starEvents: JournalEvent[] = [];
     const undoneLogIds = new Set(progress.undoneLogIds);
     const otherEvents = [...progress.otherEvents];
     for (const event of events) {
         const { id, type, at, payload } = event;
         switch (type) {
             case 'suspend':
-                applyFlagEvent(suspensions, event, payload.suspended);
+                suspendEvents.push(event);
                 break;
             case 'star':
-                applyFlagEvent(stars, event, payload.starred);
+                starEvents.push(event);
                 break;
             case 'undo':
                 if (typeof payload.logId === 'string') {
@@ -29,7 +29,29 @@ export function foldEvents(progress: Progress, events: readonly JournalEvent[]):
                 otherEvents.push({ id, type, at, payload });
         }
     }
-    return { ...progress, suspensions, stars, undoneLogIds, otherEvents: otherEvents.sort(compareEvents) };
+    return {
+        ...progress,
+        suspensions: foldFlagEvents(progress.suspensions, suspendEvents, 'suspended'),
+        stars: foldFlagEvents(progress.stars, starEvents, 'starred'),
+        undoneLogIds,
+        otherEvents: otherEvents.sort(compareEvents),
+    };
+}
+
+/** Returns `flags` itself when there are no `events`, which keeps the caches that depend on it valid. */
+function foldFlagEvents(
+    flags: ReadonlyMap<string, CardFlag>,
+    events: readonly JournalEvent[],
+    payloadField: string,
+): ReadonlyMap<string, CardFlag> {
+    if (events.length === 0) {
+        return flags;
+    }
+    const nextFlags = new Map(flags);
+    for (const event of events) {
+        applyFlagEvent(nextFlags, event, event.payload[payloadField]);
+    }
+    return nextFlags;
 }
 
 function applyFlagEvent(flags: Map<string, CardFlag>, event: JournalEvent, isSet: unknown): void {

@@ -58,6 +58,9 @@ function isOutOfOrder(progress: Progress, log: ReviewLog): boolean {
 }
 
 function foldLogs(progress: Progress, logs: readonly ReviewLog[]): Progress {
+    if (logs.length === 0) {
+        return progress;
+    }
     const cardStates = new Map(progress.cardStates);
     const activityByDay = new Map(progress.activityByDay);
     for (const log of logs.filter(({ id }) => !progress.undoneLogIds.has(id)).sort(compareLogs)) {

@@ -14,18 +14,26 @@ export interface SeenCard {
 /** The part of StudyData that decides which cards are active: unlocked and not suspended. */
 type CardData = Pick<StudyData, 'catalog' | 'progress' | 'isPro'>;
 
-/** Caches `compute` until the progress changes, so that the screens and sessions share one scan of the bank. */
+/** Caches `compute` until a card changes, so that the screens and sessions share one scan of the bank. */
 function memoizeByCardData<Result>(compute: (data: CardData) => Result): (data: CardData) => Result {
-    const cache = new WeakMap<Progress, { data: CardData; result: Result }>();
+    const cache = new WeakMap<Progress['cardStates'], { data: CardData; result: Result }>();
     return (data) => {
-        const cached = cache.get(data.progress);
-        if (cached?.data.catalog === data.catalog && cached.data.isPro === data.isPro) {
+        const cached = cache.get(data.progress.cardStates);
+        if (cached && haveSameActiveCards(cached.data, data)) {
             return cached.result;
         }
         const result = compute(data);
-        cache.set(data.progress, { data, result });
+        cache.set(data.progress.cardStates, { data, result });
         return result;
     };
+}
+
+function haveSameActiveCards(left: CardData, right: CardData): boolean {
+    return (
+        left.catalog === right.catalog &&
+        left.isPro === right.isPro &&
+        left.progress.suspensions === right.progress.suspensions
+    );
 }
 
 const getAllActiveCards = memoizeByCardData(({ catalog, progress, isPro }) =>
