@@ -4,8 +4,9 @@ import { getObjectiveCards } from '../../lib/content/lookups';
 import type { Objective } from '../../lib/content/types';
 import { formatCount } from '../../lib/format/numbers';
 import { getObjectiveMastery } from '../../lib/insights/mastery';
+import { getDueSeenCards } from '../../lib/study/activeCards';
 import { getCaughtUpMessage } from '../../lib/study/caughtUpMessage';
-import { buildQueue, getDueCards } from '../../lib/study/queue';
+import { buildQueue } from '../../lib/study/queue';
 import { PrimerButton } from '../guides/PrimerButton';
 import { QuizButton } from '../quiz/QuizButton';
 import { openStudySession } from '../shell/navigation';
@@ -31,7 +32,7 @@ export function ObjectivePanel({ objective }: ObjectivePanelProps): ReactElement
     const readyCount = buildQueue(data, scope).length;
     const details = [
         `${seenCount} of ${cards.length} cards seen`,
-        `${getDueCards(data, scope).length} due`,
+        `${getDueSeenCards(data, scope).length} due`,
         ...(missedCount > 0 ? [`${missedCount} missed last time`] : []),
     ];
     return (

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStudyData } from '../../hooks/useStudyData';
 import { formatCount } from '../../lib/format/numbers';
-import { getActiveCards } from '../../lib/study/activeCards';
-import { getDueCards } from '../../lib/study/queue';
+import { getActiveCards, getDueSeenCards } from '../../lib/study/activeCards';
 import { QUIZ_LENGTHS, type QuizLength } from '../../lib/study/quizSelection';
 import { type StudyScope } from '../../lib/study/studyData';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
@@ -21,7 +20,7 @@ interface QuizLengthSheetProps {
 export function QuizLengthSheet({ scope, onSelect, onClose }: QuizLengthSheetProps): ReactElement {
     const data = useStudyData();
     const availableCount = getActiveCards(data, scope).length;
-    const dueCount = getDueCards(data, scope).length;
+    const dueCount = getDueSeenCards(data, scope).length;
 
     function describeLength(length: QuizLength): string | undefined {
         if (availableCount < length) {

@@ -9,8 +9,8 @@ import { useStudyTime } from '../../hooks/useStudyData';
 import { formatDuration } from '../../lib/format/durations';
 import { formatCount, formatNumber, formatPercent } from '../../lib/format/numbers';
 import type { ReviewLog } from '../../lib/journal/entries';
+import { getDueSeenCards } from '../../lib/study/activeCards';
 import { getCaughtUpMessage } from '../../lib/study/caughtUpMessage';
-import { getDueCards } from '../../lib/study/queue';
 import { buildSessionQueue } from '../../lib/study/sessionQueue';
 import { computeSessionTotals } from '../../lib/study/sessionTotals';
 import type { StudyData, StudyScope } from '../../lib/study/studyData';
@@ -89,7 +89,7 @@ function describeSessionEnd(
         return { icon: Coffee, title: 'Session summary', message };
     }
     // Finishing an objective, or a chosen set such as the 50 most overdue, can leave other cards due.
-    const otherDueCount = isNarrowScope(scope) && hasGrades ? getDueCards(data).length : 0;
+    const otherDueCount = isNarrowScope(scope) && hasGrades ? getDueSeenCards(data).length : 0;
     if (otherDueCount > 0) {
         const message = `${formatCount(otherDueCount, 'other card is', 'other cards are')} still due.`;
         return { icon: CircleCheck, tone: 'positive', title: 'Session complete', message };

@@ -1,4 +1,4 @@
-import { getSeenCards } from '../study/activeCards';
+import { getDueSeenCards } from '../study/activeCards';
 import type { StudyData } from '../study/studyData';
 import { DAY_MS } from '../util/time';
 
@@ -13,7 +13,7 @@ const MIN_OVERDUE_MS = 3 * DAY_MS;
  */
 export function selectCatchUpCardIds(data: StudyData): string[] | null {
     const { now } = data.time;
-    const dueCards = getSeenCards(data).filter(({ cardState }) => cardState.due <= now);
+    const dueCards = getDueSeenCards(data).sort((left, right) => left.cardState.due - right.cardState.due);
     if (dueCards.length <= SESSION_CARD_COUNT || now - dueCards[0].cardState.due < MIN_OVERDUE_MS) {
         return null;
     }

@@ -43,8 +43,7 @@ const getAllActiveCards = memoizeByCardData(({ catalog, progress, isPro }) =>
 const getAllSeenCards = memoizeByCardData((data) =>
     getAllActiveCards(data)
         .map((card) => ({ card, cardState: data.progress.cardStates.get(card.id) }))
-        .filter((entry): entry is SeenCard => entry.cardState !== undefined)
-        .sort((left, right) => left.cardState.due - right.cardState.due),
+        .filter((entry): entry is SeenCard => entry.cardState !== undefined),
 );
 
 const getAllUnseenCards = memoizeByCardData((data) => {
@@ -62,9 +61,14 @@ export function getActiveCards(data: CardData, scope?: StudyScope): readonly Car
     return filterByScope(getAllActiveCards(data), scope, (card) => card);
 }
 
-/** Active cards that have been reviewed, with their states, earliest due first. */
+/** Active cards that have been reviewed, with their states. */
 export function getSeenCards(data: CardData, scope?: StudyScope): readonly SeenCard[] {
     return filterByScope(getAllSeenCards(data), scope, ({ card }) => card);
+}
+
+/** The seen cards that are due now, in syllabus order. */
+export function getDueSeenCards(data: StudyData, scope?: StudyScope): SeenCard[] {
+    return getSeenCards(data, scope).filter(({ cardState }) => cardState.due <= data.time.now);
 }
 
 /** Active cards that have never been reviewed, in the order they are introduced. */

@@ -2,7 +2,7 @@ import type { CardSummary } from '../content/types';
 import { getDailyActivity } from '../journal/progress';
 import { getDisplayedDue } from '../scheduling/displayedDue';
 import { MINUTE_MS } from '../util/time';
-import { getActiveCards, getSeenCards, getUnseenCards } from './activeCards';
+import { getActiveCards, getDueSeenCards, getSeenCards, getUnseenCards, type SeenCard } from './activeCards';
 import { type StudyData, type StudyScope } from './studyData';
 
 /** Relearning cards count as learning. */
@@ -24,15 +24,10 @@ export function buildQueue(data: StudyData, scope?: StudyScope): CardSummary[] {
 
 /** Learning cards before review cards, each most overdue first. */
 export function getDueCards(data: StudyData, scope?: StudyScope): CardSummary[] {
-    const learningCards: CardSummary[] = [];
-    const reviewCards: CardSummary[] = [];
-    for (const { card, cardState } of getSeenCards(data, scope)) {
-        if (cardState.due > data.time.now) {
-            break;
-        }
-        (cardState.state === 'review' ? reviewCards : learningCards).push(card);
-    }
-    return [...learningCards, ...reviewCards];
+    const getRank = ({ cardState }: SeenCard): number => (cardState.state === 'review' ? 1 : 0);
+    return getDueSeenCards(data, scope)
+        .sort((left, right) => getRank(left) - getRank(right) || left.cardState.due - right.cardState.due)
+        .map(({ card }) => card);
 }
 
 export function getNewCardAllowance({ progress, settings, time }: StudyData): number {
@@ -42,7 +37,8 @@ export function getNewCardAllowance({ progress, settings, time }: StudyData): nu
 /** The counts of `buildQueue(data)`, without the cost of ordering the new cards. */
 export function countTodaysQueue(data: StudyData): QueueCounts {
     const unseenCount = getActiveCards(data).length - getSeenCards(data).length;
-    return { ...countQueue(data, getDueCards(data)), new: Math.min(unseenCount, getNewCardAllowance(data)) };
+    const dueCards = getDueSeenCards(data).map(({ card }) => card);
+    return { ...countQueue(data, dueCards), new: Math.min(unseenCount, getNewCardAllowance(data)) };
 }
 
 export function countQueue(data: StudyData, queue: readonly CardSummary[]): QueueCounts {

@@ -29,6 +29,15 @@ describe('orderQuizCards', () => {
         expect(getOrderedIds(store).slice(0, 2)).toEqual(['1.2/7', '1.1/0']);
     });
 
+    it.each([1, 2, 3])('returns the first %i cards of the full order when two are due', async (maxCount) => {
+        const { store, clock } = await openTestStore();
+        await gradeCard(store, '1.2/0', AGAIN);
+        await gradeCard(store, '1.2/1', AGAIN);
+        clock.advanceBy(DAY_MS);
+        const data = readStudyData(store, catalog);
+        expect(orderQuizCards(data, {}, maxCount)).toEqual(orderQuizCards(data, {}).slice(0, maxCount));
+    });
+
     it('takes five cards at a time from each objective, weakest first', async () => {
         const { store, clock } = await openTestStore();
         for (const cardId of ['1.1/0', '1.1/1', '1.2/0']) {

@@ -43,10 +43,19 @@ async function openLongestCardWithLargeText(page) {
 
 test('a tap on the card reveals the answer without moving the prompt', async ({ page }) => {
     await launchApp(page, { path: '/study' });
-    const boxBefore = await page.getByTestId('prompt').boundingBox();
+    const prompt = page.getByTestId('flashcard').getByTestId('prompt');
+    const boxBefore = await prompt.boundingBox();
     await page.getByTestId('flashcard').tap();
     await expect(page.getByTestId('answer')).toBeVisible();
-    expect(await page.getByTestId('prompt').boundingBox()).toEqual(boxBefore);
+    expect(await prompt.boundingBox()).toEqual(boxBefore);
+});
+
+test('the first card does not move when its gestures load', async ({ page }) => {
+    const pendingRoute = new Promise((resolve) => page.route('**/SwipeableCard-*.js', resolve));
+    await launchApp(page, { path: '/study' });
+    const boxBefore = await page.getByTestId('prompt').boundingBox();
+    await (await pendingRoute).continue();
+    expect(await page.getByTestId('flashcard').getByTestId('prompt').boundingBox()).toEqual(boxBefore);
 });
 
 test('a swipe up reveals the answer', async ({ page }) => {
@@ -140,6 +149,7 @@ test('the widest exhibit fits a phone without wrapping', async ({ page }) => {
     await page.setViewportSize({ width: 360, height: 740 });
     await launchApp(page, { pro: true, path: `/study?cards=${card.id}` });
     const lineCount = await page
+        .getByTestId('flashcard')
         .getByLabel('Exhibit')
         .locator('div')
         .evaluate((text) => Math.round(text.offsetHeight / parseFloat(getComputedStyle(text).lineHeight)));
