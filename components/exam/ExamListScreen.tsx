@@ -8,7 +8,7 @@ import { useResourceStatus } from '../../hooks/useResourceStatus';
 import { useProgress } from '../../hooks/useStudyData';
 import { hasTakenForm, listExamResults } from '../../lib/exam/examResults';
 import { sortUnlockedFirst } from '../../lib/exam/formLocks';
-import { openTab } from '../shell/navigation';
+import { returnToTab } from '../shell/navigation';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Deferred } from '../ui/Deferred';
@@ -64,7 +64,7 @@ export function ExamListScreen(): ReactElement {
                         icon={Puzzle}
                         title="Hands-on exercises"
                         detail="Open an objective to match, order and configure."
-                        onPress={() => openTab('/domains')}
+                        onPress={() => returnToTab('/domains')}
                     />
                 </RowGroup>
                 {results.length > 0 && (

@@ -19,7 +19,7 @@ export function replaceExamWithResult(resultId: string): void {
         router.back();
         router.navigate(getResultHref(resultId));
     } else {
-        router.replace(getResultHref(resultId), { withAnchor: true });
+        router.replace(getResultHref(resultId));
     }
 }
 

@@ -26,13 +26,11 @@ export function MainLayout(): ReactElement {
     );
 }
 
-/** True for a second instance of this layout, which a link in a quiz's summary pushes above the quiz. */
+/** True when a link, such as one in a quiz's summary, has pushed this layout above another screen. */
 function useIsAboveSession(): boolean {
-    const { key, name } = useRoute();
-    const firstInstance = useNavigation()
-        .getState()
-        ?.routes.find((route) => route.name === name);
-    return firstInstance !== undefined && firstInstance.key !== key;
+    const { key } = useRoute();
+    const bottomRoute = useNavigation().getState()?.routes[0];
+    return bottomRoute !== undefined && bottomRoute.key !== key;
 }
 
 const styles = StyleSheet.create({

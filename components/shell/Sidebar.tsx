@@ -1,5 +1,6 @@
-import { usePathname } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useCallback } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIDEBAR_WIDTH, SPACE } from '../../constants/theme';
@@ -7,7 +8,7 @@ import { usePalette } from '../../contexts/PaletteContext';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { DomainTree } from './DomainTree';
-import { openTab } from './navigation';
+import { returnToTab } from './navigation';
 import { TabButton } from './TabButton';
 import { TAB_LINKS, type TabLink } from './tabLinks';
 
@@ -15,6 +16,11 @@ import { TAB_LINKS, type TabLink } from './tabLinks';
 export function Sidebar(): ReactElement {
     const palette = usePalette();
     const pathname = usePathname();
+    const areTabsShown = TAB_LINKS.some((link) => link.path === pathname);
+    const selectTab = useCallback(
+        ({ path }: TabLink) => (areTabsShown ? router.navigate(path) : returnToTab(path)),
+        [areTabsShown],
+    );
     const insets = useSafeAreaInsets();
     const frame = { width: SIDEBAR_WIDTH + insets.left, paddingLeft: insets.left, paddingTop: insets.top };
     const colors = { backgroundColor: palette.surface, borderColor: palette.hairline };
@@ -45,10 +51,6 @@ export function Sidebar(): ReactElement {
             </ScrollView>
         </View>
     );
-}
-
-function selectTab(link: TabLink): void {
-    openTab(link.path);
 }
 
 const styles = StyleSheet.create({

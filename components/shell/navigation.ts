@@ -11,13 +11,9 @@ export function navigateBack(): void {
     }
 }
 
-/** Switches to a tab, closing the screens pushed above the tabs. */
-export function openTab(path: string): void {
-    if (router.canDismiss()) {
-        router.dismissTo(path);
-    } else {
-        router.navigate(path);
-    }
+/** For a screen outside the tabs. Closes the screens above the tabs, or replaces one opened by its address. */
+export function returnToTab(path: string): void {
+    router.dismissTo(path);
 }
 
 export function openStudySession(scope: StudyScope = {}): void {

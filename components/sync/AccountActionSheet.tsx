@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useToast } from '../../contexts/ToastContext';
 import { useSyncAction } from '../../hooks/useSyncAction';
-import { openTab } from '../shell/navigation';
+import { returnToTab } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { FailureBanner } from './FailureBanner';
@@ -31,7 +31,7 @@ export function AccountActionSheet({
         await action();
         onClose();
         showToast(successMessage);
-        openTab('/settings');
+        returnToTab('/settings');
     }
 
     return (

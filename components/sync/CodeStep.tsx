@@ -8,7 +8,7 @@ import { useSyncClient } from '../../hooks/useSyncClient';
 import { countUnsentReviews, isOwnedByAnotherAccount, type SignInGrant } from '../../lib/sync/account';
 import { CODE_LENGTH, CODE_LIFETIME_MS } from '../../lib/sync/protocol/limits';
 import { MINUTE_MS } from '../../lib/util/time';
-import { openTab } from '../shell/navigation';
+import { returnToTab } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { Input } from '../ui/Input';
 import { Panel } from '../ui/Panel';
@@ -55,7 +55,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
     async function completeSignIn(grant: SignInGrant): Promise<void> {
         await client.signIn(grant);
         showToast('You are signed in, and sync is on.');
-        openTab('/settings');
+        returnToTab('/settings');
     }
 
     function getFieldError(): string | undefined {

@@ -58,3 +58,18 @@ for (const path of [
         await expect(getHeading(page, 'Today')).toBeVisible();
     });
 }
+
+test('Back from a screen opened by its address leads Home', async ({ page }) => {
+    await launchApp(page, { path: '/objective/1.1' });
+    await getButton(page, 'Back').click();
+    await expect(getHeading(page, 'Today')).toBeVisible();
+});
+
+test('the sidebar switches tabs after a screen was opened by its address', async ({ page }) => {
+    await page.setViewportSize({ width: 1180, height: 820 });
+    await launchApp(page, { path: '/objective/1.1' });
+    for (const name of ['Settings', 'Progress']) {
+        await page.getByRole('tab', { name }).click();
+        await expect(getHeading(page, name)).toBeVisible();
+    }
+});
