@@ -18,8 +18,9 @@ async function openResult(page, form = freeForm) {
     await getRow(page, '95%').click();
 }
 
-test('a result shows the points of each objective', async ({ page }) => {
+test('an expanded domain shows the points of each objective', async ({ page }) => {
     await openResult(page);
+    await getRow(page, `1 ${bank.domains[0].title}`).click();
     for (const objectiveId of new Set(freeForm.items.map((item) => item.objectiveId))) {
         const itemCount = freeForm.items.filter((item) => item.objectiveId === objectiveId).length;
         const expectedPoints = objectiveId === missedItem.objectiveId ? itemCount - 1 : itemCount;

@@ -34,7 +34,7 @@ test.each([
     ['/progress', 'Readiness'],
     ['/plan', 'Your pace now'],
     ['/exams', 'Your results'],
-    ['/exam-result/:result', 'By objective'],
+    ['/exam-result/:result', 'By domain and objective'],
     ['/exam-review/:result', 'Question 1'],
     ...exerciseRoutes,
     ['/settings', 'Reset progress'],
