@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useUserStore } from '../../contexts/UserStoreContext';
 import { useOpenSitting } from '../../hooks/useOpenSitting';
@@ -25,12 +26,12 @@ interface ExamIntroProps {
 }
 
 /** What to expect, before the timer starts. */
-export function ExamIntro({ form, onStarted }: ExamIntroProps): ReactElement {
+export const ExamIntro = memo(function ExamIntro({ form, onStarted }: ExamIntroProps): ReactElement {
     const store = useUserStore();
     const { random } = useServices();
     const save = useSave();
-    const openSitting = useOpenSitting();
-    const hasConflict = openSitting !== null && openSitting.formId !== form.id;
+    const conflictingSitting = useOpenSitting(form.id);
+    const hasConflict = conflictingSitting !== null;
     const isRetake = hasTakenForm(useProgress(), form.id);
 
     function startExam(): void {
@@ -44,7 +45,7 @@ export function ExamIntro({ form, onStarted }: ExamIntroProps): ReactElement {
     );
     return (
         <Screen header={<TitleBar title={form.title} dismissIcon="close" />} footer={footer}>
-            {hasConflict && <ConflictingSittingPanel sitting={openSitting} />}
+            {hasConflict && <ConflictingSittingPanel sitting={conflictingSitting} />}
             <Panel>
                 <MetricRow>
                     <Metric value={formatNumber(form.items.length)} label="Questions" />
@@ -60,4 +61,4 @@ export function ExamIntro({ form, onStarted }: ExamIntroProps): ReactElement {
             <ExamRules />
         </Screen>
     );
-}
+});

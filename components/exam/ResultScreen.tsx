@@ -23,8 +23,8 @@ export function ResultScreen(): ReactElement {
         <Screen header={<TitleBar title={result.formTitle} />}>
             {result.timedOut && <Banner tone="caution" message="Time ran out, so your answers were submitted." />}
             <ResultSummary result={result} />
-            <ReviewLinks result={result} />
             <Deferred>
+                <ReviewLinks result={result} />
                 <WeakObjectivesPanel answers={result.answers} />
                 <ScoreBreakdown answers={result.answers} />
             </Deferred>

@@ -1,5 +1,6 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactElement } from 'react';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import type { ExamForm } from '../../lib/content/examTypes';
 import { filterAnswerIndexes, getOutcome, type AnswerFilter } from '../../lib/exam/answers';
 import type { ExamResult } from '../../lib/exam/examResults';
@@ -29,6 +30,7 @@ export function ReviewView({ result, form, filter }: ReviewViewProps): ReactElem
     const itemIndexes = filterAnswerIndexes(result.answers, filter);
     const [itemIndex, setItemIndex] = useState(itemIndexes[0]);
     const [isGridOpen, setIsGridOpen] = useState(false);
+    const hasPainted = useHasPainted();
     const position = itemIndexes.indexOf(itemIndex);
     const answer = result.answers[itemIndex];
     const item = form && findItemByFingerprint(form, answer.fingerprint);
@@ -65,7 +67,7 @@ export function ReviewView({ result, form, filter }: ReviewViewProps): ReactElem
     return (
         <Screen scrolls={false} header={header} footer={footer}>
             <ItemScrollView key={itemIndex}>
-                <ReviewedAnswer answer={answer} item={item} seed={result.seed} />
+                <ReviewedAnswer answer={answer} item={item} seed={result.seed} showsExplanation={hasPainted} />
             </ItemScrollView>
             {isGridOpen && (
                 <Sheet title={gridTitle} onClose={() => setIsGridOpen(false)}>

@@ -19,9 +19,15 @@ interface ReviewedAnswerProps {
     /** Undefined when the item has changed since the exam. */
     item: ExamItem | undefined;
     seed: number;
+    showsExplanation: boolean;
 }
 
-export const ReviewedAnswer = memo(function ReviewedAnswer({ answer, item, seed }: ReviewedAnswerProps): ReactElement {
+export const ReviewedAnswer = memo(function ReviewedAnswer({
+    answer,
+    item,
+    seed,
+    showsExplanation,
+}: ReviewedAnswerProps): ReactElement {
     const objective = findById(useCatalog().objectives, answer.objectiveId);
     const outcome = getOutcome(answer);
     const status = QUESTION_STATUSES[outcome];
@@ -40,7 +46,7 @@ export const ReviewedAnswer = memo(function ReviewedAnswer({ answer, item, seed 
             {item ? (
                 <>
                     <QuestionPrompt question={item} headingLevel={2} />
-                    <ItemExplanation item={item} seed={seed} response={answer.response} />
+                    {showsExplanation && <ItemExplanation item={item} seed={seed} response={answer.response} />}
                 </>
             ) : (
                 <StatusMessage

@@ -86,6 +86,13 @@ function SubmitContent({ session, state, onChange, closeAndRun }: ContentProps):
         unfinishedIndexes.length > 0
             ? 'A blank answer earns nothing, so a guess is worth making.'
             : 'You have answered every question.';
+
+    // The sheet stays until the result replaces it. Closing it first would redraw the question beneath.
+    async function submitExam(): Promise<void> {
+        await session.submitAnswers();
+        onChange(null);
+    }
+
     return (
         <>
             <Text variant="reading">{`${advice} Answers cannot be changed after you submit.`}</Text>
@@ -102,7 +109,7 @@ function SubmitContent({ session, state, onChange, closeAndRun }: ContentProps):
                     ))}
                 </RowGroup>
             )}
-            <Button label="Submit exam" onPress={() => closeAndRun(session.submitAnswers)} />
+            <Button label="Submit exam" onPress={submitExam} />
             <Button variant="text" label="Keep working" onPress={() => onChange(null)} />
         </>
     );

@@ -3,6 +3,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useExamSession } from '../../hooks/useExamSession';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import type { ExamForm } from '../../lib/content/examTypes';
 import { countAttempted } from '../../lib/exam/answers';
 import type { Sitting } from '../../lib/exam/sitting';
@@ -31,6 +32,7 @@ export function SittingView({ form, sitting }: SittingViewProps): ReactElement {
     const [state, session] = useExamSession(form, sitting);
     const { itemIndex, answers, isExpired, failedWrite } = state;
     const [sheetName, setSheetName] = useState<SittingSheetName | null>(null);
+    const hasPainted = useHasPainted();
     const confirmExit = useCallback(() => setSheetName('exit'), []);
     useHardwareBack(isExpired ? undefined : confirmExit);
     // Releasing a lock that the system never granted would otherwise reject.
@@ -69,7 +71,9 @@ export function SittingView({ form, sitting }: SittingViewProps): ReactElement {
         <Screen scrolls={false} header={header} footer={footer}>
             <ItemScrollView key={item.id}>
                 <QuestionPrompt question={item} />
-                <ItemInput item={item} seed={session.seed} response={response} onChange={session.setResponse} />
+                {hasPainted && (
+                    <ItemInput item={item} seed={session.seed} response={response} onChange={session.setResponse} />
+                )}
             </ItemScrollView>
             <KeyboardShortcuts handlers={{ f: session.toggleFlag }} />
             {sheetName && <SittingSheet name={sheetName} session={session} state={state} onChange={setSheetName} />}

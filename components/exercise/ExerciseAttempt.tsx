@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useUserStore } from '../../contexts/UserStoreContext';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import type { Exercise } from '../../lib/content/examTypes';
 import { createShuffleSeed } from '../../lib/exam/displayOrder';
 import { recordExerciseResult } from '../../lib/exam/exerciseResults';
@@ -34,6 +35,7 @@ export function ExerciseAttempt({ exercise, nextExerciseId, onRestart }: Exercis
     const [response, setResponse] = useState(EMPTY_RESPONSE);
     const [phase, setPhase] = useState<'answering' | 'checked'>('answering');
     const [hasSaveFailed, setHasSaveFailed] = useState(false);
+    const hasPainted = useHasPainted();
     const header = <TitleBar title="Exercise" dismissIcon="close" />;
     const question = (
         <>
@@ -62,7 +64,7 @@ export function ExerciseAttempt({ exercise, nextExerciseId, onRestart }: Exercis
             <Screen scrolls={false} header={header} footer={checkButton}>
                 <ItemScrollView key={phase}>
                     {question}
-                    <ItemInput item={exercise} seed={seed} response={response} onChange={setResponse} />
+                    {hasPainted && <ItemInput item={exercise} seed={seed} response={response} onChange={setResponse} />}
                 </ItemScrollView>
             </Screen>
         );

@@ -13,7 +13,6 @@ export interface ExamSessionState {
     itemIndex: number;
     answers: readonly ExamAnswer[];
     isExpired: boolean;
-    isSubmitting: boolean;
     /** The write that last failed. The answers stay in memory, so it can be repeated. */
     failedWrite: ExamWrite | null;
 }
@@ -42,9 +41,9 @@ export function createExamSession(store: UserStore, form: ExamForm, sitting: Sit
         // After the deadline a changed item cannot be answered again, so its saved credit stands.
         answers: isExpired ? sitting.answers : alignAnswers(form, sitting.answers),
         isExpired,
-        isSubmitting: false,
         failedWrite: null,
     });
+    let isSubmitting = false;
 
     function clampItemIndex(itemIndex: number): number {
         return clamp(itemIndex, 0, form.items.length - 1);
@@ -75,10 +74,10 @@ export function createExamSession(store: UserStore, form: ExamForm, sitting: Sit
     }
 
     async function submitAnswers(): Promise<void> {
-        if (!session.getState().isSubmitting) {
-            session.updateState({ isSubmitting: true });
+        if (!isSubmitting) {
+            isSubmitting = true;
             await trackWrite('submit', submitSitting(store, readSitting()));
-            session.updateState({ isSubmitting: false });
+            isSubmitting = false;
         }
     }
 
@@ -94,7 +93,7 @@ export function createExamSession(store: UserStore, form: ExamForm, sitting: Sit
     }
 
     async function applyChanges(changes: Partial<ExamSessionState>): Promise<void> {
-        if (!session.getState().isSubmitting && !hasExpired(readTimer())) {
+        if (!isSubmitting && !hasExpired(readTimer())) {
             session.updateState(changes);
             await saveAnswers();
         }

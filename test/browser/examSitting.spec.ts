@@ -176,6 +176,18 @@ test('a failed save is shown and can be repeated', async ({ page }) => {
     await expect(getOption(page, choiceItem, choiceItem.correctIndex)).toBeChecked();
 });
 
+test('a failed submit closes its sheet and can be repeated', async ({ page }) => {
+    await startFreeExam(page);
+    await openSubmitSheet(page);
+    await failStorageWrites(page);
+    await getButton(page, 'Submit exam').click();
+    await expect(page.getByRole('alert')).toContainText('The exam was not submitted');
+
+    await clearStorageFault(page);
+    await getButton(page, 'Try again').click();
+    await expect(getHeading(page, 'Your result')).toBeVisible();
+});
+
 test('a result that cannot be saved at the deadline is reported, and saved once storage works', async ({ page }) => {
     await startFreeExam(page);
     await failStorageWrites(page);
