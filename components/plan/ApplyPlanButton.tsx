@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useToast } from '../../contexts/ToastContext';
 import { useUserStore } from '../../contexts/UserStoreContext';
 import { useSave } from '../../hooks/useSave';
@@ -17,25 +17,22 @@ export function ApplyPlanButton({ proposal }: ApplyPlanButtonProps): ReactElemen
     const store = useUserStore();
     const save = useSave();
     const showToast = useToast();
-    const [isSaving, setIsSaving] = useState(false);
+    // A ref, because drawing a busy state would take longer than the save.
+    const isSaving = useRef(false);
 
     async function applyProposal({ plan, proposed: { settings } }: PlanProposal): Promise<void> {
-        setIsSaving(true);
+        if (isSaving.current) {
+            return;
+        }
+        isSaving.current = true;
         if (await save(applyPlan(store, plan, settings))) {
             const newCards = formatCount(settings.newPerDay, 'new card');
             showToast(`Plan applied: ${newCards} a day at ${formatPercent(settings.desiredRetention)} retention.`);
             navigateBack();
         } else {
-            setIsSaving(false);
+            isSaving.current = false;
         }
     }
 
-    return (
-        <Button
-            label="Apply plan"
-            disabled={!proposal}
-            busy={isSaving}
-            onPress={proposal && (() => applyProposal(proposal))}
-        />
-    );
+    return <Button label="Apply plan" disabled={!proposal} onPress={proposal && (() => applyProposal(proposal))} />;
 }

@@ -2,6 +2,7 @@ import { applyPlan, findLatestPlan } from '../../lib/plan/studyPlan';
 import { createPlan, formatDateInDays } from '../support/planFixtures';
 import { getButton, getHeading, getRow, launchApp, readSavedProgress, readSavedSettings } from './support/appDriver';
 import { expect, test } from './support/fixtures';
+import { clearStorageFault, failStorageWrites } from './support/storageFaults';
 
 const settings = { examDate: formatDateInDays(60) };
 
@@ -39,6 +40,27 @@ test('Readiness shows the recall that the applied plan predicted', async ({ page
 
     await page.goto('/progress');
     await expect(page.getByRole('group', { name: `Exam day, on your plan: ${recallPercent}%` })).toBeVisible();
+});
+
+test('a second press during the save applies no second plan', async ({ page }) => {
+    await openProposal(page, '30 min');
+    await getButton(page, 'Apply plan').evaluate((button) => {
+        button.click();
+        button.click();
+    });
+    await expect(getHeading(page, 'Today')).toBeVisible();
+    expect((await readSavedProgress(page)).otherEvents).toHaveLength(1);
+});
+
+test('a plan whose save fails can be applied again', async ({ page }) => {
+    await openProposal(page, '30 min');
+    await failStorageWrites(page);
+    await getButton(page, 'Apply plan').click();
+    await expect(page.getByText('That change was not saved')).toBeVisible();
+
+    await clearStorageFault(page);
+    await getButton(page, 'Apply plan').click();
+    await expect(getRow(page, 'Exam plan')).toContainText('Your plan: 30 minutes a day');
 });
 
 test('leaving a proposal saves nothing', async ({ page }) => {
