@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import type { PermissionStatus } from '../lib/reminders/notificationService';
@@ -8,8 +8,13 @@ export function useNotificationPermission(): [PermissionStatus | null, () => Pro
     const { notifications } = useServices();
     const [permission, setPermission] = useState<PermissionStatus | null>(null);
     useEffect(() => {
-        const refreshPermission = (): void => void notifications.getPermission().then(setPermission);
-        refreshPermission();
+        async function refreshPermission(): Promise<void> {
+            const status = await notifications.getPermission();
+            // A transition, so that it does not delay the screen's first paint.
+            startTransition(() => setPermission(status));
+        }
+
+        void refreshPermission();
         // The user changes the permission in the system settings, outside the app.
         const subscription = AppState.addEventListener('change', refreshPermission);
         return () => subscription.remove();

@@ -1,5 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useBank } from '../../hooks/useContent';
 import { getCard } from '../../lib/content/lookups';
 import type { Card } from '../../lib/content/types';
@@ -10,7 +10,7 @@ interface CardMenuButtonProps {
     cardId: string;
 }
 
-export function CardMenuButton({ cardId }: CardMenuButtonProps): ReactElement {
+export const CardMenuButton = memo(function CardMenuButton({ cardId }: CardMenuButtonProps): ReactElement {
     const bank = useBank();
     // An open menu keeps its card when `cardId` changes, so that a report is never filed against the next card.
     const [menuCard, setMenuCard] = useState<Card | null>(null);
@@ -24,4 +24,4 @@ export function CardMenuButton({ cardId }: CardMenuButtonProps): ReactElement {
             {menuCard && <CardMenuSheet card={menuCard} onClose={() => setMenuCard(null)} />}
         </>
     );
-}
+});

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Library from 'lucide-react-native/icons/library';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
@@ -13,7 +13,7 @@ import { Sheet } from '../ui/Sheet';
 import { Spinner } from '../ui/Spinner';
 
 /** Opens the list of reference sheets. */
-export function ReferenceButton(): ReactElement {
+export const ReferenceButton = memo(function ReferenceButton(): ReactElement {
     const [isListOpen, setIsListOpen] = useState(false);
     const { value: guides, hasFailed, retryLoad } = useResourceStatus(useServices().content.guides);
 
@@ -55,7 +55,7 @@ export function ReferenceButton(): ReactElement {
             )}
         </>
     );
-}
+});
 
 const styles = StyleSheet.create({
     // Keeps the page title at the same height as on the other tabs.

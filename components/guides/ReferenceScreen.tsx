@@ -11,9 +11,6 @@ import { Text } from '../ui/Text';
 import { TitleBar } from '../ui/TitleBar';
 import { TermRow } from './TermRow';
 
-/** As many as fill the screen. */
-const INITIAL_GROUP_COUNT = 2;
-
 /** A reference sheet. The sheets are free, so it has no gate. */
 export function ReferenceScreen(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>();
@@ -21,7 +18,7 @@ export function ReferenceScreen(): ReactElement {
     if (!sheet) {
         return <NotFoundScreen />;
     }
-    const groups = sheet.groups.map(({ heading, ordered, rows, source }) => (
+    const [firstGroup, ...otherGroups] = sheet.groups.map(({ heading, ordered, rows, source }) => (
         <RowGroup key={heading} heading={heading} footnote={source && `Source: ${source}`}>
             {rows.map((row, index) => (
                 <TermRow key={row.term} {...row} stepNumber={ordered ? index + 1 : undefined} />
@@ -31,8 +28,8 @@ export function ReferenceScreen(): ReactElement {
     return (
         <Screen header={<TitleBar title={sheet.title} />}>
             <Text tone="neutral">{sheet.summary}</Text>
-            {groups.slice(0, INITIAL_GROUP_COUNT)}
-            <Deferred>{groups.slice(INITIAL_GROUP_COUNT)}</Deferred>
+            {firstGroup}
+            <Deferred>{otherGroups}</Deferred>
         </Screen>
     );
 }

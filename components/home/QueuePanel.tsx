@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { CARD_STATE_LABELS, QUEUE_GROUPS } from '../../constants/labels';
 import { formatDuration } from '../../lib/format/durations';
 import { formatCount, formatNumber } from '../../lib/format/numbers';
@@ -27,18 +28,12 @@ interface QueuePanelProps {
 export function QueuePanel({ data }: QueuePanelProps): ReactElement {
     const counts = countTodaysQueue(data);
     const dueCount = counts.learning + counts.review;
-    const practiceButtons = (
-        <ButtonRow>
-            <QuizButton />
-            <Button variant="outlined" icon={Timer} label="Practice exam" onPress={openExamList} />
-        </ButtonRow>
-    );
 
     if (dueCount + counts.new === 0) {
         return (
             <Panel title="All caught up" trailing={<Icon glyph={CircleCheck} tone="positive" />}>
                 <Text tone="neutral">{getCaughtUpMessage(data)}</Text>
-                {practiceButtons}
+                <PracticeButtons />
             </Panel>
         );
     }
@@ -58,7 +53,16 @@ export function QueuePanel({ data }: QueuePanelProps): ReactElement {
             </MetricRow>
             <Button label="Study" onPress={() => openStudySession()} />
 
-            {practiceButtons}
+            <PracticeButtons />
         </Panel>
     );
 }
+
+const PracticeButtons = memo(function PracticeButtons(): ReactElement {
+    return (
+        <ButtonRow>
+            <QuizButton />
+            <Button variant="outlined" icon={Timer} label="Practice exam" onPress={openExamList} />
+        </ButtonRow>
+    );
+});

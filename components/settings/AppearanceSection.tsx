@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useEditableSettings } from '../../hooks/useEditableSettings';
+import { useSetting } from '../../hooks/useRecord';
+import { useSaveSettings } from '../../hooks/useSave';
 import type { ThemePreference } from '../../lib/settings/settings';
 import { RowGroup } from '../ui/RowGroup';
 import { SegmentedPicker } from '../ui/SegmentedPicker';
@@ -12,15 +13,16 @@ const THEME_OPTIONS: { value: ThemePreference; label: string }[] = [
 ];
 
 export function AppearanceSection(): ReactElement {
-    const [settings, editSettings] = useEditableSettings();
+    const selectedTheme = useSetting('theme');
+    const saveSettings = useSaveSettings();
     return (
         <RowGroup heading="Appearance">
             <View style={styles.picker}>
                 <SegmentedPicker
                     label="Appearance"
                     options={THEME_OPTIONS}
-                    value={settings.theme}
-                    onChange={(theme) => editSettings({ theme })}
+                    value={selectedTheme}
+                    onChange={(theme) => saveSettings({ theme })}
                 />
             </View>
         </RowGroup>

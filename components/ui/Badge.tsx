@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE, type Tone } from '../../constants/theme';
 import { useColorStyles } from '../../hooks/useColorStyles';
@@ -14,7 +15,7 @@ interface BadgeProps {
 }
 
 /** A short status on a tinted pill. */
-export function Badge({ label, tone = 'neutral', icon, large = false }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon, large = false }: BadgeProps): ReactElement {
     const { tint } = useColorStyles();
     return (
         <View style={[styles.badge, large && styles.large, tint[tone]]}>
@@ -24,7 +25,7 @@ export function Badge({ label, tone = 'neutral', icon, large = false }: BadgePro
             </Text>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     badge: {

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CORNER, SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
@@ -19,7 +20,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
     busy?: boolean;
 }
 
-export function Button({
+export const Button = memo(function Button({
     label,
     variant = 'filled',
     tone = 'accent',
@@ -50,7 +51,7 @@ export function Button({
             </Text>
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     button: {

@@ -23,7 +23,7 @@ export function KeyboardShortcuts({ handlers }: KeyboardShortcutsProps): null {
     useEffect(() => {
         const listeners = new AbortController();
         document.addEventListener('keydown', (event) => handleKeyDown(event), { signal: listeners.signal });
-        document.addEventListener('pointerup', blurFocusedControl, { signal: listeners.signal });
+        document.addEventListener('mousedown', preventControlFocus, { signal: listeners.signal });
         return () => listeners.abort();
     }, []);
 
@@ -44,7 +44,10 @@ function isHandledByFocusedElement(keyName: string): boolean {
     );
 }
 
-/** A clicked button would keep the focus, and Space would then press it again. */
-function blurFocusedControl(): void {
-    document.activeElement?.closest<HTMLElement>(CONTROL_SELECTOR)?.blur();
+/** A clicked button would take the focus, and Space would then press it again. */
+function preventControlFocus(event: MouseEvent): void {
+    if (event.target instanceof Element && event.target.closest(CONTROL_SELECTOR)) {
+        event.preventDefault();
+        document.activeElement?.closest<HTMLElement>(CONTROL_SELECTOR)?.blur();
+    }
 }

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, type Tone } from '../../constants/theme';
 import { Text } from './Text';
@@ -10,7 +11,7 @@ interface MetricProps {
 }
 
 /** A large figure above its label. */
-export function Metric({ value, label, tone }: MetricProps): ReactElement {
+export const Metric = memo(function Metric({ value, label, tone }: MetricProps): ReactElement {
     return (
         <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.metric}>
             <Text variant="display" tone={tone}>
@@ -21,7 +22,7 @@ export function Metric({ value, label, tone }: MetricProps): ReactElement {
             </Text>
         </View>
     );
-}
+});
 
 interface MetricRowProps {
     children: ReactNode;

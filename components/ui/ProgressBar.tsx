@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CORNER, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/PaletteContext';
@@ -13,7 +14,11 @@ interface ProgressBarProps {
     tone?: Tone;
 }
 
-export function ProgressBar({ ratio, label, tone = 'accent' }: ProgressBarProps): ReactElement {
+export const ProgressBar = memo(function ProgressBar({
+    ratio,
+    label,
+    tone = 'accent',
+}: ProgressBarProps): ReactElement {
     const palette = usePalette();
     const { hairline } = useColorStyles();
     const percent = Math.round(clamp(ratio, 0, 1) * 100);
@@ -32,7 +37,7 @@ export function ProgressBar({ ratio, label, tone = 'accent' }: ProgressBarProps)
             <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette.foreground[tone] }]} />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     bar: { height: 5, borderRadius: CORNER.round },

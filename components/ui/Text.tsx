@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { FONT_FAMILY } from '../../constants/fonts';
 import type { Tone } from '../../constants/theme';
@@ -16,7 +17,14 @@ interface TextProps extends NativeTextProps {
 }
 
 /** All text in the app. */
-export function Text({ variant = 'body', tone, centered, headingLevel, style, ...props }: TextProps): ReactElement {
+export const Text = memo(function Text({
+    variant = 'body',
+    tone,
+    centered,
+    headingLevel,
+    style,
+    ...props
+}: TextProps): ReactElement {
     const colorStyle = useColorStyles().text[tone ?? 'main'];
     const headingProps = headingLevel && { role: 'heading' as const, 'aria-level': headingLevel };
     return (
@@ -26,7 +34,7 @@ export function Text({ variant = 'body', tone, centered, headingLevel, style, ..
             style={[textStyles[variant], centered && styles.centered, colorStyle, style]}
         />
     );
-}
+});
 
 export const textStyles = StyleSheet.create({
     display: { fontFamily: FONT_FAMILY.semibold, fontSize: 26, lineHeight: 32 },
