@@ -1,11 +1,13 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Screen as NativeScreen } from 'react-native-screens';
 import { HOME_ROUTE_NAME } from '../../constants/routes';
 import { PaletteContext, usePalette } from '../../contexts/PaletteContext';
-import { layout } from '../ui/layout';
 
 /** Home is the most visited tab, and Search holds a query. */
 const PERSISTENT_ROUTE_NAMES = [HOME_ROUTE_NAME, 'search'];
+
+const ACTIVITY_STATE = { detached: 0, active: 2 } as const;
 
 interface TabContentProps {
     routeName: string;
@@ -26,13 +28,14 @@ export function TabContent({ routeName, isSelected, children }: TabContentProps)
     const deferredPalette = useDeferredValue(palette);
     return (
         (shouldMount || deferredShouldMount) && (
-            <View aria-hidden={!isSelected} style={[layout.fill, !isSelected && styles.hidden]}>
+            <NativeScreen
+                enabled
+                activityState={isSelected ? ACTIVITY_STATE.active : ACTIVITY_STATE.detached}
+                aria-hidden={!isSelected}
+                style={StyleSheet.absoluteFill}
+            >
                 <PaletteContext value={isSelected ? palette : deferredPalette}>{children}</PaletteContext>
-            </View>
+            </NativeScreen>
         )
     );
 }
-
-const styles = StyleSheet.create({
-    hidden: { display: 'none' },
-});

@@ -2,7 +2,9 @@ import { TabRouter, withLayoutContext } from 'expo-router';
 import { useNavigationBuilder } from 'expo-router/react-navigation';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenContainer } from 'react-native-screens';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { layout } from '../ui/layout';
 import { BottomBar } from './BottomBar';
 import { TabContent } from './TabContent';
 
@@ -23,11 +25,13 @@ function TabNavigator({ id, children }: TabNavigatorProps): ReactElement {
     return (
         <NavigationContent>
             <SafeAreaInsetsContext value={screenInsets}>
-                {state.routes.map(({ key, name }) => (
-                    <TabContent key={key} routeName={name} isSelected={name === selectedRouteName}>
-                        {descriptors[key].render()}
-                    </TabContent>
-                ))}
+                <ScreenContainer hasTwoStates style={layout.fill}>
+                    {state.routes.map(({ key, name }) => (
+                        <TabContent key={key} routeName={name} isSelected={name === selectedRouteName}>
+                            {descriptors[key].render()}
+                        </TabContent>
+                    ))}
+                </ScreenContainer>
             </SafeAreaInsetsContext>
             {!isTablet && (
                 <BottomBar
