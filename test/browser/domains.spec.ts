@@ -10,6 +10,7 @@ import {
     openTab,
 } from './support/appDriver';
 import { createDueCards, getCardRow } from './support/cardDriver';
+import { expectAllDomainsOpenAndNotStarted } from './support/domainsDriver';
 import { expect, test } from './support/fixtures';
 import { answerShownQuestion, startQuiz } from './support/quizDriver';
 
@@ -35,7 +36,7 @@ test('a new user has Domain 1 open and Domains 2 to 5 locked, and Domain 3 opens
 
 test('the unlock opens every objective', async ({ page }) => {
     await launchApp(page, { path: '/domains', pro: true });
-    await expect(page.getByRole('button', { name: /^\d\.\d .*Not started$/ })).toHaveCount(bank.objectives.length);
+    await expectAllDomainsOpenAndNotStarted(page);
     await expect(page.getByRole('button', { name: ', locked' })).toHaveCount(0);
 });
 

@@ -18,7 +18,8 @@ const PAID_TITLES = bank.domains.filter(({ free }) => !free).map(({ order, title
 
 async function expectPaidDomainsOpen(page) {
     for (const title of PAID_TITLES) {
-        await expect(getHeading(page, title)).toBeVisible();
+        await getHeading(page, title).evaluate((heading) => heading.scrollIntoView());
+        await expect(getHeading(page, title)).toBeInViewport();
     }
 }
 

@@ -1,5 +1,5 @@
-import { bank } from '../support/builtContent';
 import { completeOnboarding, getButton, getHeading, launchApp, openTab, readSavedEntries } from './support/appDriver';
+import { expectAllDomainsOpenAndNotStarted } from './support/domainsDriver';
 import { expect } from './support/fixtures';
 import { submitReset } from './support/settingsDriver';
 import { failStorageWrites } from './support/storageFaults';
@@ -20,8 +20,7 @@ test('after Reset, mastery is "Not started" everywhere and the unlock remains', 
     await submitReset(page);
     await completeOnboarding(page);
     await openTab(page, 'Domains');
-    const notStartedLabels = page.getByRole('main').getByText('Not started', { exact: true });
-    await expect(notStartedLabels).toHaveCount(bank.domains.length + bank.objectives.length);
+    await expectAllDomainsOpenAndNotStarted(page);
 });
 
 test('a failed Reset says so in its sheet', async ({ page }) => {

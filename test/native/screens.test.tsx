@@ -24,7 +24,7 @@ async function openRoute(path, options = {}) {
 }
 
 test.each([
-    ['/domains', '5.6 Security awareness'],
+    ['/domains', '2.1 Threat actors'],
     ['/objective/1.4', 'Hands-on exercises'],
     ['/primer/1.4', 'Primer'],
     ['/reference/ports', 'Ports and protocols'],

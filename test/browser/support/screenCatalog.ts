@@ -90,7 +90,7 @@ export const SCREENS = [
     ['quiz-answer', /^(Correct|Incorrect)$/, answerQuestion],
     ['quiz-summary', 'of 1 correct', [...answerQuestion, pressButton('Next'), pressButton('Done')]],
     ['domains-free', 'Unlock all', [pressTab('Domains')], NEW_USER],
-    ['domains', '5.6 Security awareness', [pressTab('Domains')]],
+    ['domains', '2.1 Threat actors', [pressTab('Domains')]],
     ['objective', 'cards seen', openObjective],
     ['primer', 'Sources', [...openObjective, pressButton('Primer')]],
     ['reference-list', 'Reference sheets', openReferences],
