@@ -3,6 +3,7 @@ import { useNavigationBuilder } from 'expo-router/react-navigation';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenContainer } from 'react-native-screens';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { layout } from '../ui/layout';
 import { BottomBar } from './BottomBar';
@@ -19,6 +20,7 @@ function TabNavigator({ id, children }: TabNavigatorProps): ReactElement {
     const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, { id, children });
     const selectedRouteName = state.routes[state.index].name;
     const isTablet = useIsTablet();
+    const hasPainted = useHasPainted();
     const insets = useSafeAreaInsets();
     // On a phone the bottom bar takes the bottom safe area.
     const screenInsets = useMemo(() => (isTablet ? insets : { ...insets, bottom: 0 }), [insets, isTablet]);
@@ -33,7 +35,7 @@ function TabNavigator({ id, children }: TabNavigatorProps): ReactElement {
                     ))}
                 </ScreenContainer>
             </SafeAreaInsetsContext>
-            {!isTablet && (
+            {!isTablet && hasPainted && (
                 <BottomBar
                     selectedRouteName={selectedRouteName}
                     bottomInset={insets.bottom}
