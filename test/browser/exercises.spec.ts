@@ -86,6 +86,7 @@ test('an option beyond the number asked for is refused', async ({ page }) => {
 
 test('filling a blank scrolls the next one into view', async ({ page }) => {
     await openLongestExercise(page, 'table');
+    await page.getByRole('radiogroup').waitFor();
     await page.keyboard.press('1');
     await expect(page.getByRole('radiogroup')).toBeInViewport({ ratio: 1 });
 });
