@@ -5,7 +5,7 @@ import { launchApp, pressButton } from './support/launchApp';
 
 async function openSettings(options = {}) {
     await launchApp(options);
-    fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+    fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
     await screen.findByRole('heading', { name: 'Settings' });
 }
 
