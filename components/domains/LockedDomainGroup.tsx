@@ -1,11 +1,13 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useCatalog } from '../../hooks/useContent';
 import { getDomainObjectives } from '../../lib/content/lookups';
 import type { Domain } from '../../lib/content/types';
 import { formatCount } from '../../lib/format/numbers';
 import { openPaywall } from '../shell/navigation';
 import { Button } from '../ui/Button';
+import { layout } from '../ui/layout';
 import { LinkRow } from '../ui/LinkRow';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
@@ -27,7 +29,7 @@ export function LockedDomainGroup({ domains }: LockedDomainGroupProps): ReactEle
         };
     });
     return (
-        <>
+        <View style={layout.stack}>
             <RowGroup>
                 {rows.map(({ domain, title, detail }) => (
                     <LinkRow
@@ -46,6 +48,6 @@ export function LockedDomainGroup({ domains }: LockedDomainGroupProps): ReactEle
                     <Row key={domain.id} title={domain.shortTitle} detail={objectiveTitles.join(' · ')} />
                 ))}
             </RowGroup>
-        </>
+        </View>
     );
 }
