@@ -34,7 +34,7 @@ export function getNewCardAllowance({ progress, settings, time }: StudyData): nu
     return Math.max(0, settings.newPerDay - getDailyActivity(progress, time.today).newIntroduced);
 }
 
-/** The counts of `buildQueue(data)`, without the cost of ordering the new cards. */
+/** The counts of `buildQueue(data)`, without the cost of ordering it. */
 export function countTodaysQueue(data: StudyData): QueueCounts {
     const unseenCount = getActiveCards(data).length - getSeenCards(data).length;
     const dueCards = getDueSeenCards(data).map(({ card }) => card);
